@@ -1,0 +1,7 @@
+export interface Route {
+  id: number;
+  title: string;
+  mapJson: object;
+  rules: object;
+  checkpointQuestionIds: string[];
+}
