@@ -1,0 +1,2 @@
+# `npm run content:publish` raises this.
+version: 1

@@ -1,0 +1,3 @@
+import type { Route } from '@pista-b/core/driving';
+
+export const routes: Route[] = [];

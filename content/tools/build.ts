@@ -1,0 +1,4 @@
+import { buildCourse } from './commands/build';
+import { run } from './commands/run';
+
+run(buildCourse);
