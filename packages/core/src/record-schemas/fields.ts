@@ -1,0 +1,29 @@
+import Joi from 'joi';
+
+const DAY = /^[1-9]\d{3}-\d\d-\d\d$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/;
+
+/** `Date` rolls 30 February over into March, which changes the day of the month. */
+const isDay = (text: string) =>
+  DAY.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
+
+const isInstant = (text: string) =>
+  INSTANT.test(text) && isDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+
+const textThat = (passes: (text: string) => boolean, expected: string) =>
+  Joi.string().custom((text: string, helpers) =>
+    passes(text) ? text : helpers.message({ custom: `{{#label}} must be ${expected}` }),
+  );
+
+export const day = textThat(isDay, 'a day such as 2027-01-31');
+export const instant = textThat(isInstant, 'an ISO 8601 time with its zone');
+
+/** Any short text: a record may name content that this server does not have. */
+export const id = Joi.string().max(128);
+export const flag = Joi.boolean();
+export const amount = Joi.number().min(0);
+export const count = amount.integer();
+export const share = amount.max(1);
+
+/** Joi would take a required item to mean that the list cannot be empty. */
+export const listOf = (item: Joi.Schema) => Joi.array().items(item.optional());

@@ -1,0 +1,2 @@
+export { checkChange } from './change';
+export { isStorableText } from './storable';

@@ -1,0 +1,6 @@
+/** Milliseconds since the epoch. */
+export type Clock = () => number;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
