@@ -19,7 +19,7 @@ export const redRing = (...symbol: string[]) => ring(RED, symbol);
 
 export const greenRing = (...symbol: string[]) => ring(GREEN, symbol);
 
-const redBar = (d: string) => path(d, edged('none', RED, 8));
+const redBar = (d: string) => path(d, edged('none', RED, 9));
 
 export const slashedRing = (...symbol: string[]) => redRing(...symbol) + redBar('M-36-36 36 36');
 
@@ -69,7 +69,7 @@ export const whitePanel = (...symbol: string[]) => panel(WHITE, 86, 118, ...symb
 /** A round sign on a white plate, above a legend as large as the plate has room for. */
 export function plate(roundSign: string, ...lines: string[]): string {
   const longest = Math.max(...lines.map((words) => words.length));
-  const size = Math.floor(Math.min(16, 34 / lines.length, 116 / longest) * 2) / 2;
+  const size = Math.floor(Math.min(15, 33 / lines.length, 112 / longest) * 2) / 2;
   return whitePanel(place({ y: -20, scale: 0.55 }, roundSign), legend(lines, 33, size));
 }
 

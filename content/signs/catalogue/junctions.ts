@@ -8,7 +8,11 @@ import { cutOut, yellowDiamond } from '../shapes';
 const crossArm = (turn: number, ...words: string[]) =>
   place({ y: -17, turn }, cutOut(YELLOW, 'M-52-9H52l6 9-6 9H-52l-6-9Z', ...words));
 
-const trackCount = cutOut(YELLOW, 'M-10 9H10V26H21V45H-21V26H-10Z', legend(['2', 'VÍAS'], 27, 15));
+const trackCount = cutOut(
+  YELLOW,
+  'M-10 9H10V26H21V45H-21V26H-10Z',
+  legend(['2', 'VÍAS'], 27.5, 14),
+);
 
 export const junctions: Entry[] = [
   {
@@ -30,7 +34,7 @@ export const junctions: Entry[] = [
     name: 'Cruz de San Andrés',
     meaning:
       'Marca el lugar mismo del cruce ferroviario, y su placa dice cuántas vías tiene. Detente y cruza solo si no viene un tren por ninguna.',
-    face: crossArm(25) + crossArm(-25, legend(['FERROCARRIL'], 0, 14.5)) + trackCount,
+    face: crossArm(25) + crossArm(-25, legend(['FERROCARRIL'], 0, 13.5)) + trackCount,
   },
   {
     code: 'PI-3',

@@ -7,12 +7,12 @@ import { standingPerson, walker } from '../pictograms/people';
 import { carEndOn, truckEndOn } from '../pictograms/vehicles';
 import { blueDisc, panel, plate, redRing, square } from '../shapes';
 
-const keepRight = (who: string, scale: number) =>
+const keepToSide = (who: string, scale: number) =>
   redRing(place({ x: -23, turn: 90 }, shortArrow), place({ x: 18, scale }, who));
 
-const eastward = arrow({ x: 25, y: 0, turn: 90 }, 'H-1', 12);
-const passRight = place({ turn: 45 }, rightArrow);
-const forkRight = arrow({ x: 26, y: 8, turn: 135 }, 'L-3.9-21.9');
+const rightHalf = arrow({ x: 25, y: 0, turn: 90 }, 'H-1', 12);
+const passRight = place({ turn: 45, scale: 1.2 }, rightArrow);
+const forkRight = arrow({ x: 25, y: 7, turn: 135 }, 'L-3.9-21.9');
 
 export const obligations: Entry[] = [
   {
@@ -27,7 +27,7 @@ export const obligations: Entry[] = [
     name: 'Tránsito en ambos sentidos',
     meaning:
       'La calle es de doble sentido. Mira hacia los dos lados antes de cruzarla y, si entras en ella, toma la mitad derecha.',
-    face: panel(BLACK, 116, 48, eastward, mirrored(eastward)),
+    face: panel(BLACK, 116, 48, rightHalf, mirrored(rightHalf)),
   },
   {
     code: 'RO-1c',
@@ -41,14 +41,14 @@ export const obligations: Entry[] = [
     name: 'Mantenga su derecha',
     meaning:
       'Circula por la pista de la derecha y deja libre la izquierda para quienes necesiten pasar.',
-    face: keepRight(carEndOn, 0.68),
+    face: keepToSide(carEndOn, 0.68),
   },
   {
     code: 'RO-2b',
     name: 'Vehículo pesado mantenga su derecha',
     meaning:
       'Los camiones y otros vehículos pesados deben ir por la pista derecha. Cuenta con encontrarlos ahí, a menor velocidad que tú.',
-    face: keepRight(truckEndOn, 0.92),
+    face: keepToSide(truckEndOn, 0.92),
   },
   {
     code: 'RO-3',
@@ -67,8 +67,8 @@ export const obligations: Entry[] = [
     code: 'RO-5',
     name: 'Tránsito de peatones',
     meaning:
-      'Indica el costado de la vía por el que deben caminar los peatones. Si conduces, cuenta con gente en esa orilla y dale espacio.',
-    face: keepRight(standingPerson, 0.92),
+      'Ordena a los peatones caminar por el costado indicado; donde no hay acera, van de frente a los vehículos. Si conduces, cuenta con gente en la orilla y dale espacio.',
+    face: keepToSide(standingPerson, 0.92),
   },
   {
     code: 'RO-6a',
@@ -96,7 +96,7 @@ export const obligations: Entry[] = [
     name: 'Minirrotonda',
     meaning:
       'Rodea el centro como muestran las flechas, dejándolo a tu izquierda. Antes de entrar, cede el paso a quienes ya van girando.',
-    face: blueDisc(place({ scale: 1.12 }, roundabout)),
+    face: blueDisc(place({ scale: 1.08 }, roundabout)),
   },
   {
     code: 'RO-7',

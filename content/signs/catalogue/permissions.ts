@@ -11,14 +11,14 @@ export const permissions: Entry[] = [
     code: 'RA-1a',
     name: 'Permitido virar derecha con luz roja',
     meaning:
-      'En este cruce puedes doblar a la derecha con el semáforo en rojo. Hazlo con cuidado, después de ceder el paso a peatones y vehículos que tienen verde.',
+      'En este cruce puedes doblar a la derecha con el semáforo en rojo. Primero detente, y cede el paso a los peatones y al tránsito de la otra vía.',
     face: turnOnRed(rightTurn),
   },
   {
     code: 'RA-1b',
     name: 'Permitido virar izquierda con luz roja',
     meaning:
-      'En este cruce puedes doblar a la izquierda con el semáforo en rojo. Hazlo con cuidado, después de ceder el paso a peatones y vehículos que tienen verde.',
+      'En este cruce puedes doblar a la izquierda con el semáforo en rojo. Primero detente, y cede el paso a los peatones y al tránsito de la otra vía.',
     face: turnOnRed(leftTurn),
   },
   {

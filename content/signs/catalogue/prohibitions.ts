@@ -30,6 +30,7 @@ export const prohibitions: Entry[] = [
     name: 'No virar izquierda',
     meaning:
       'En este cruce está prohibido doblar a la izquierda. Continúa hasta un lugar donde el viraje esté permitido.',
+    // The slash is mirrored too, as on the real sign.
     face: mirrored(slashedRing(rightTurn)),
   },
   {
@@ -59,7 +60,10 @@ export const prohibitions: Entry[] = [
     meaning:
       'En este tramo no puedes pasar a la pista del lado. Mantente en la tuya, aunque la otra avance más rápido.',
     face: plate(
-      slashedRing(line('M0-38V38', 6), arrow({ x: 19, y: -16, turn: 0 }, 'C19 6-19 0-19 22V33', 8)),
+      slashedRing(
+        line('M0-38V38', 6),
+        arrow({ x: 18, y: -20, turn: 0 }, 'v4C18 6-19 0-19 22V35', 8.5),
+      ),
       'NO CAMBIAR',
       'DE PISTA',
     ),

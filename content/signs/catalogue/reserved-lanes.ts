@@ -3,7 +3,7 @@ import type { Entry } from '../entry';
 import { line, mirrored } from '../ink';
 import { arrow } from '../pictograms/arrows';
 import { adultWithChild } from '../pictograms/people';
-import { bicycle, bus, carEndOn, motorcycle } from '../pictograms/vehicles';
+import { bicycle, boldBicycle, bus, carEndOn, motorcycle } from '../pictograms/vehicles';
 import { blueDisc, plate, redRing } from '../shapes';
 
 /** A disc split by a line at `x`, with each kind of user on its side. */
@@ -21,14 +21,14 @@ const pedestrians = place({ scale: 0.66 }, adultWithChild);
 
 const turnAcrossCycleLane =
   arrow({ x: -16, y: -4, turn: 90 }, 'H-27q-5 0-5 5V21', 7) +
-  line('M0-31V33M33-24V26', 2.5, '8 5') +
-  place({ x: 16.5, scale: 0.38 }, bicycle);
+  line('M0-31V33M33-24V26', 3, '8 5') +
+  place({ x: 16.5, scale: 0.38 }, boldBicycle);
 
 const moveAcrossCycleLane =
   line('M-28 28V16q0-9 9-11', 6) +
   arrow({ x: 28, y: -16, turn: 0 }, 'q0 11-9 13', 6) +
-  line('M-16-33V35M16-33V35', 2.5, '8 4') +
-  place({ scale: 0.36 }, bicycle);
+  line('M-16-33V35M16-33V35', 3, '8 4') +
+  place({ scale: 0.36 }, boldBicycle);
 
 const cyclistsFirst = (manoeuvre: string, ...when: string[]) =>
   plate(redRing(manoeuvre), ...when, 'PREFERENCIA', 'CICLISTAS');

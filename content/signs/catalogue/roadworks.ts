@@ -78,7 +78,7 @@ export const roadworks: Entry[] = [
       'Por los trabajos, el tránsito deja aquí su ruta habitual. Sigue hacia donde apunta el letrero.',
     face: arrowBoard(
       ORANGE,
-      place({ x: -20 }, legend(['DESVÍO'], 0, 19)),
+      place({ x: -19 }, legend(['DESVÍO'], 0, 18)),
       path('M13-14h8L35 0 21 14H13L27 0ZM26-14h8L48 0 34 14H26L40 0Z'),
     ),
   },
@@ -108,7 +108,7 @@ export const roadworks: Entry[] = [
     name: 'Peatones',
     meaning:
       'Indica por dónde deben caminar los peatones durante la obra. Pasa despacio, porque pueden ir muy cerca de tu pista.',
-    face: notice(legend(['PEATONES'], -15, 20), arrow({ x: 18, y: 14, turn: 90 }, 'H-34', 9)),
+    face: notice(legend(['PEATONES'], -15, 19), arrow({ x: 18, y: 14, turn: 90 }, 'H-34', 9)),
   },
   {
     code: 'ITO-3',

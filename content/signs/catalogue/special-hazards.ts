@@ -94,7 +94,7 @@ export const specialHazards: Entry[] = [
     code: 'PE-11',
     name: 'Barrera',
     meaning:
-      'Las franjas rojas y blancas destacan una barrera que cierra el paso. Detente ante ella y no intentes rodearla.',
+      'Marca el final de una vía, o su cierre momentáneo en un peaje o un cruce de trenes. Detente ante ella y no intentes rodearla.',
     face: stripedBoard,
   },
   {

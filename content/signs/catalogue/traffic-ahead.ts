@@ -5,6 +5,7 @@ import { cow, deer, horseAndCart } from '../pictograms/animals';
 import { twoWay } from '../pictograms/arrows';
 import { trafficLight } from '../pictograms/objects';
 import { childWithBall, schoolchildren, walker } from '../pictograms/people';
+import { zebraStripes } from '../pictograms/roads';
 import { bicycle, fireEngine, tractor } from '../pictograms/vehicles';
 import { stopOctagon, yellowDiamond, yieldTriangle } from '../shapes';
 
@@ -48,7 +49,7 @@ export const trafficAhead: Entry[] = [
   },
   {
     code: 'PO-6',
-    name: 'Animales indómitos',
+    name: 'Animales indómitos en la vía',
     meaning:
       'Advierte de animales silvestres en la vía, que pueden cruzar de improviso. Reduce la velocidad y vigila las orillas, sobre todo con poca luz.',
     face: yellowDiamond(deer),
@@ -65,10 +66,7 @@ export const trafficAhead: Entry[] = [
     name: 'Proximidad de paso de cebra',
     meaning:
       'Te acercas a un paso donde los peatones tienen la preferencia. Reduce, no adelantes y detente si alguien cruza o está por hacerlo.',
-    face: yellowDiamond(
-      place({ y: -12, scale: 0.72 }, walker),
-      line('M-22 14l-6 9M-11 14l-3 11M0 14V25M11 14l3 11M22 14l6 9', 5),
-    ),
+    face: yellowDiamond(place({ y: -14, scale: 0.7 }, walker), zebraStripes),
   },
   {
     code: 'PO-9',

@@ -2,7 +2,7 @@ import { path, place, rect, text } from '../../drawing/svg';
 import type { Entry } from '../entry';
 import { BLACK, BLUE, GREEN, RED, WHITE, YELLOW, inked, legend, line, mirrored } from '../ink';
 import { arrow, rightTurn, shortArrow } from '../pictograms/arrows';
-import { bicycle } from '../pictograms/vehicles';
+import { bicycle, boldBicycle } from '../pictograms/vehicles';
 import { arrowBoard, panel, shield, slashedRing, square } from '../shapes';
 
 const wayRoundTheBlock =
@@ -10,7 +10,7 @@ const wayRoundTheBlock =
   rect(-42, 30, 84, 19) +
   inked(
     BLACK,
-    arrow({ x: -35, y: -24, turn: -90 }, 'H14q6 0 6 6V0q0 6-6 6H-20q-6 0-6 6V24', 4),
+    arrow({ x: -36, y: -24, turn: -90 }, 'H14q6 0 6 6V0q0 6-6 6H-20q-6 0-6 6V24', 4),
     legend(['A Av. Matta'], 39.5, 14),
   ) +
   place({ x: -26, y: -41, scale: 0.19 }, mirrored(slashedRing(rightTurn)));
@@ -19,9 +19,9 @@ const wayRoundTheBlock =
 function countdownPost(bars: number): string {
   const diagonals = Array.from(
     { length: bars },
-    (_, bar) => `M-16 ${27 - bar * 13}l32-18v7l-32 18Z`,
+    (_, bar) => `M-16 ${7 + bar * 13}l32-18v7l-32 18Z`,
   );
-  return panel(BLUE, 38, 84, legend([`${bars}00`, 'm'], -25, 14), path(diagonals.join('')));
+  return panel(BLUE, 38, 98, legend([`${bars}00`, 'm'], -27, 14), path(diagonals.join('')));
 }
 
 const americas = path(
@@ -42,7 +42,11 @@ export const wayfinding: Entry[] = [
     name: 'Salida inmediata',
     meaning:
       'Marca el punto donde comienza la salida de la autopista y da su número. Si es la tuya, señaliza y toma la pista de desaceleración.',
-    face: square(BLUE, legend(['Salida', '17'], -15, 27), place({ y: 29, turn: 135 }, shortArrow)),
+    face: square(
+      BLUE,
+      legend(['Salida', '17'], -15, 27),
+      place({ y: 32, turn: 135, scale: 0.9 }, shortArrow),
+    ),
   },
   {
     code: 'ID-1b',
@@ -67,7 +71,7 @@ export const wayfinding: Entry[] = [
       GREEN,
       118,
       42,
-      place({ x: -37, scale: 0.38 }, bicycle),
+      place({ x: -37, scale: 0.38 }, boldBicycle),
       place({ x: 4 }, legend(['Centro'], 0, 16)),
       place({ x: 41, turn: 90, scale: 0.62 }, shortArrow),
     ),

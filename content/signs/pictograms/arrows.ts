@@ -28,6 +28,6 @@ export const uTurn = arrow({ x: -16, y: 12, turn: 180 }, 'V-12a17 17 0 0 1 34 0V
 export const twoWay =
   arrow({ x: -15, y: 15, turn: 180 }, 'V-31', 10) + arrow({ x: 15, y: -15, turn: 0 }, 'V31', 10);
 
-const roundaboutArc = arrow({ x: -6, y: -33.5, turn: -105 }, 'A34 34 0 0 1 25-23', 9);
+const roundaboutArc = arrow({ x: -6, y: -33.5, turn: -108 }, 'A34 34 0 0 1 28.5-18.5', 9);
 
 export const roundabout = [0, 120, 240].map((turn) => place({ turn }, roundaboutArc)).join('');

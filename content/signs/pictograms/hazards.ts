@@ -10,23 +10,24 @@ export const rockfall =
   line('M-1-14l7-15M-13-14l6-13M-25 1l6-13M11-26l3-6', 1.3);
 
 export const skid =
-  place({ x: 1, y: -19, turn: 10, scale: 0.56 }, carEndOn) +
-  line('M-8-4C-34 6 2 10-16 27M11-1C-15 9 25 12 9 31', 5);
+  place({ x: 1, y: -20, turn: 10, scale: 0.54 }, carEndOn) +
+  path('M-8-6C-42 7-4 11-25 21l6 6C9 11-31 6-6-4ZM11-3C-21 9 22 14 4 26l8 5C38 12-9 10 13-1Z');
 
 export const looseGravel =
-  path('M-24-22h13q3 0 4 3l4 14q4 1 4 5v11h-3v10h-10V11H-35l-8-10 7-6H-8l-3-13H-28Z') +
+  path('M-27-22h16q3 0 4 3l4 14q4 1 4 5v12h-3v9h-10V12H-37L-49 0l5-5H-8l-3-13H-31ZM-13 0v5h9V0Z') +
   line('M4 19 13-4M5 20 23 3M6 21l19-6', 1.4) +
   roundLine('M15-10h.1M23-9h.1M21-2h.1M29-1h.1M27 8h.1M35 6h.1M30 14h.1M8-5h.1', 3.8);
 
 export const lightning = path('M-7-39h6v17h-6ZM-7-20 31 6-7 1 4 34-29-10-1-5Z');
 
+const wave = (y: number, crests: number) => line(`M-2 ${y}${'q3 4 6.5 0'.repeat(crests)}`, 1.8);
+
 export const riverBank =
-  path('M-36-8H-6V30H-18L-43 2Z') +
-  place({ x: 4, y: -14, turn: 30, scale: 0.62 }, car) +
-  line(
-    'M-3 15q3 3 6 0 3 3 6 0 3 3 6 0 3 3 6 0 3 3 6 0M-3 22q3 3 6 0 3 3 6 0 3 3 6 0 3 3 6 0M-3 29q3 3 6 0 3 3 6 0 3 3 6 0',
-    1.8,
-  );
+  path('M-36-8H-4V30H-18L-44 1Z') +
+  place({ x: 7, y: -10, turn: 27, scale: 0.68 }, car) +
+  wave(15, 5) +
+  wave(21, 4) +
+  wave(27, 3);
 
 export const windsock =
   roundLine('M-17-22V30', 2.6) +
@@ -36,7 +37,7 @@ export const windsock =
   );
 
 export const edgeDrop =
-  path('M-38 6H-3v9H32v4H-9V13H-34Z') + place({ x: 0, y: -5, turn: 17, scale: 0.7 }, carEndOn);
+  path('M-38 8H-3v10H28v4H-9V15H-33Z') + place({ y: -1.5, turn: 17, scale: 0.68 }, carEndOn);
 
 export const avalanche =
   path('M-30 20-4 11Q12 2 25-24V20Z') +

@@ -16,7 +16,7 @@ export const heightLimit =
   path('M-11-35H11L0-21ZM-11 35H11L0 21Z');
 
 export const widthLimit =
-  legend(['2,4'], -1, 38) + text('m', 0, 32, 20) + path('M-38-11V11L-26 0ZM38-11V11L26 0Z');
+  legend(['2,4'], -2, 36) + text('m', 0, 33, 20) + path('M-38-11V11L-26 0ZM38-11V11L26 0Z');
 
 export const lengthLimit =
   place({ y: -11, scale: 0.66 }, truck) +

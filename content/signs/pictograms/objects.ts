@@ -45,4 +45,4 @@ export const radar =
   roundLine('M-7-7q5 7 0 14M0-11q8 11 0 22M7-15q11 15 0 30M14-19q14 19 0 38', 2.5);
 
 /** The thin diagonals that cancel the symbol under them. */
-export const endBand = line('M27-41-41 27M31-38-38 31M35-35-35 35M38-31-31 38M41-27-27 41', 2.4);
+export const endBand = line('M27-41-41 27M31-38-38 31M35-35-35 35M38-31-31 38M41-27-27 41', 2);

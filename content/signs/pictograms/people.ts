@@ -23,7 +23,7 @@ export const adultWithChild =
 const pupil = walker + path('M8 3h16v12H8Z');
 
 export const schoolchildren =
-  place({ x: 10, y: -2, scale: 0.84 }, pupil) + place({ x: -17, y: 6, scale: 0.6 }, pupil);
+  place({ x: 11, y: -4, scale: 0.82 }, pupil) + place({ x: -17, y: 4, scale: 0.6 }, pupil);
 
 export const childWithBall =
   circle(-1, -26, 6) +
@@ -54,6 +54,6 @@ export const worker =
 
 export const flagger =
   circle(3, -26, 6.5) +
-  path('M-5-17H11V7H-5ZM-34-14h13V1H-34Z') +
+  path('M-5-17H11V7H-5ZM-33-16h13V0H-33Z') +
   roundLine('M-1.5 6V30M7.5 6V30', 7) +
-  roundLine('M-24-14.5H11l9 4 1-12', 5);
+  roundLine('M-24-14.5H11l10 5 1-13', 5);

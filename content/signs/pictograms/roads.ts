@@ -55,3 +55,7 @@ export const boxJunction = line(
   'M-30 0H30V30H-30ZM-30 15l15 15L15 0 30 15 15 30-15 0ZM-30 0 0 30 30 0M-30 30 0 0 30 30',
   1.3,
 );
+
+export const zebraStripes = path(
+  'M-22 12h4l-6 11h-6ZM-12 12h4l-2 11h-6ZM-2 12h4l1 11h-6ZM8 12h4l4 11h-6ZM18 12h4l8 11h-6Z',
+);

@@ -27,8 +27,8 @@ export const truck =
   hoop(24, 14, 7.5, 5);
 
 export const truckEndOn = path(
-  'M-14-25h28v3h-28ZM-18-20h36V-6h3v7h-3V10h-36V1h-3v-7h3ZM-16 12h32v3h-32Z' +
-    'M-17 17h10v3H7v-3H17V27H7V23H-7v4H-17Z',
+  'M-17-26h34v3h-34ZM-17-21h34V-9h4v8h-4V10h-34V-1h-4v-8h4ZM-16 12h32v3h-32Z' +
+    'M-17 17h4v10h-4Zm5 0h4v10h-4ZM8 17h4v10H8Zm5 0h4v10h-4ZM-8 22l8-3 8 3-8 3Z',
 );
 
 export const bus =
@@ -41,10 +41,15 @@ export const bus =
 
 export const busStop = place({ y: -17, scale: 1.1 }, bus) + legend(['PARADA'], 26, 23);
 
-export const bicycle =
-  hoop(-23, 7, 15.5, 3) +
-  hoop(23, 7, 15.5, 3) +
-  roundLine('M-23 7l9-28h-7M-16-13H10L23 7H2ZM2 7l10-27M7-20H17', 3);
+const bicycleOf = (tube: number) =>
+  hoop(-23, 7, 15.5, tube) +
+  hoop(23, 7, 15.5, tube) +
+  roundLine('M-23 7l9-28h-7M-16-13H10L23 7H2ZM2 7l10-27M7-20H17', tube);
+
+export const bicycle = bicycleOf(3.2);
+
+/** Stays visible when drawn very small. */
+export const boldBicycle = bicycleOf(5.5);
 
 export const motorcycle =
   hoop(-25, 10, 13, 5) +
