@@ -1,3 +1,4 @@
+import { counted } from '@pista-b/core/text';
 import { countsOf } from '../counts';
 import { liveQuestions, type Draft } from '../draft';
 import { playStrategies, TOLERANCE, type Score } from '../guessing/play';
@@ -42,7 +43,7 @@ function pusherLine({ strategy, score, chance, pushers }: Score): string {
   const step = Math.ceil(pushers.length / IDS_SHOWN);
   const shown = pushers.filter((_, index) => index % step === 0).join(', ');
   const verdict = score > chance ? 'right too often' : 'wrong too often';
-  return `\n"${strategy}" is ${verdict} (${pushers.length} questions), as in: ${shown}`;
+  return `\n"${strategy}" is ${verdict} (${counted(pushers.length, 'question')}), as in: ${shown}`;
 }
 
 /** The counts, and each guessing strategy beside chance. */

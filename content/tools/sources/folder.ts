@@ -51,7 +51,7 @@ export class SourceFolder {
   yaml<T>(file: string, schema: Joi.Schema<T>): { value: T; locate: Locate } | undefined {
     const text = this.text(file);
     if (text === undefined) return undefined;
-    const { data, locate, problem } = parseYaml(file, text.normalize('NFC'));
+    const { data, locate, problem } = parseYaml(file, text);
     if (problem) return this.refuse(problem.place, problem.message);
     const value = this.validate(data, schema, locate);
     return value === undefined ? undefined : { value, locate };
