@@ -1,3 +1,4 @@
+import { checkCourse } from '../commands/check';
 import {
   conceptOf,
   makeCourse,
@@ -170,6 +171,13 @@ describe('one chapter', () => {
     const course = makeCourse(secondChapter(topic));
     expect(course.faults(1)).toEqual([]);
     expect(course.faults(2)).toEqual(oneFault('course/02-principios/01-frenos.yaml:1:'));
+  });
+
+  test('is told when the whole course would not build', () => {
+    const verdict = (topic) =>
+      checkCourse(makeCourse(secondChapter(topic)).root, { chapterId: 1 }).success;
+    expect(verdict(topicOf(2, 'frenos'))).toBe('Every check passes.');
+    expect(verdict({ ...topicOf(2, 'frenos'), title: 'El arcén' })).toContain('does not build');
   });
 
   test('must exist', () => {

@@ -17,10 +17,15 @@ export function checkCourse(root: string, options: CheckOptions = {}): Outcome &
   if (chapterId !== undefined && !draft.bundle.chapters.some(({ id }) => id === chapterId)) {
     return { draft, problems: [{ place: WHOLE_COURSE, message: `has no chapter ${chapterId}` }] };
   }
+  // Chapters that each lean a little the same way can make the whole bank guessable.
+  const failsElsewhere =
+    chapterId !== undefined && (problems.length > 0 || runChecks(draft, {}).length > 0);
   return {
     draft,
     figures: figuresOf(draft, chapterId),
     problems: runChecks(draft, options),
-    success: 'Every check passes.',
+    success: failsElsewhere
+      ? 'This chapter passes, but the whole course does not build: check again with no number.'
+      : 'Every check passes.',
   };
 }

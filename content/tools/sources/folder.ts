@@ -60,9 +60,9 @@ export class SourceFolder {
   /** An export of a TypeScript source, as it will read once it is JSON. */
   exported<T>(file: string, name: string, schema: Joi.Schema<T>): T | undefined {
     try {
-      const json = JSON.stringify({ data: load(path.join(this.root, file))[name] });
-      const { data } = JSON.parse(json.normalize('NFC'));
-      if (data === undefined) return this.refuse(file, `must export "${name}"`);
+      const loaded: Record<string, unknown> = load(path.join(this.root, file));
+      if (loaded[name] === undefined) return this.refuse(file, `must export "${name}"`);
+      const data: unknown = JSON.parse(JSON.stringify(loaded[name]).normalize('NFC'));
       return this.validate(data, schema, () => file);
     } catch (error) {
       const cause = inspect(error).split('\n', STACK_LINES).join('\n');
