@@ -1,14 +1,13 @@
 import Joi from 'joi';
 
 const DAY = /^[1-9]\d{3}-\d\d-\d\d$/;
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/;
+const TIME_AND_ZONE = /^T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 /** `Date` rolls 30 February over into March, which changes the day of the month. */
 const isDay = (text: string) =>
   DAY.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
 
-const isInstant = (text: string) =>
-  INSTANT.test(text) && isDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+const isInstant = (text: string) => isDay(text.slice(0, 10)) && TIME_AND_ZONE.test(text.slice(10));
 
 const textThat = (passes: (text: string) => boolean, expected: string) =>
   Joi.string().custom((text: string, helpers) =>

@@ -1,7 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { JWT } from 'google-auth-library';
+import { JWT, OAuth2Client } from 'google-auth-library';
 import Joi from 'joi';
 
 import { AppleGateway } from '../gateways/apple.gateway';
@@ -41,7 +41,7 @@ function googleGateway(variables: Variables) {
   const read = readVariables<{ GOOGLE_CLIENT_IDS: string[] }>(variables, {
     GOOGLE_CLIENT_IDS: commaList().required(),
   });
-  return new GoogleGateway({ clientIds: read.GOOGLE_CLIENT_IDS });
+  return new GoogleGateway(new OAuth2Client(), read.GOOGLE_CLIENT_IDS);
 }
 
 function appleGateway(variables: Variables) {

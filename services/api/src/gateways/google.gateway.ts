@@ -1,20 +1,15 @@
 import { cleanEmail } from '@pista-b/core/api';
-import { OAuth2Client, type OAuth2ClientOptions } from 'google-auth-library';
+import type { OAuth2Client } from 'google-auth-library';
 
 import { unreachable } from '../api-error';
 import { withinDeadline } from './deadline';
 import type { GoogleIdentity, GoogleSignIn } from './gateways';
 
-interface GoogleSettings extends Pick<OAuth2ClientOptions, 'endpoints'> {
-  clientIds: string[];
-}
-
 export class GoogleGateway implements GoogleSignIn {
-  private readonly client: OAuth2Client;
-
-  constructor(private readonly settings: GoogleSettings) {
-    this.client = new OAuth2Client({ endpoints: settings.endpoints });
-  }
+  constructor(
+    private readonly client: OAuth2Client,
+    private readonly clientIds: string[],
+  ) {}
 
   async identify(idToken: string): Promise<GoogleIdentity | null> {
     const claims = await this.verifiedClaims(idToken);
@@ -31,10 +26,7 @@ export class GoogleGateway implements GoogleSignIn {
       throw unreachable('Google sign-in', error);
     });
     try {
-      const ticket = await this.client.verifyIdToken({
-        idToken,
-        audience: this.settings.clientIds,
-      });
+      const ticket = await this.client.verifyIdToken({ idToken, audience: this.clientIds });
       return ticket.getPayload();
     } catch {
       // The library's message quotes the token, so it must not reach the log.
