@@ -19,6 +19,9 @@ const FROM: Record<Arm, (x: number, y: number) => Point> = {
   east: (x, y) => [160 + y, 100 - x],
 };
 
+const nameTag = (driver: Driver, x: number, y: number) =>
+  driver === 'Tú' ? you(x, y) : badge(driver, x, y);
+
 function pathAcross(arm: Arm, move: Move, colour: string) {
   const at = FROM[arm];
   const start = at(18, 46);
@@ -31,10 +34,20 @@ function pathAcross(arm: Arm, move: Move, colour: string) {
 export function arriving(driver: Driver, arm: Arm, move?: Move) {
   const colour = colourOf[driver];
   const [x, y] = FROM[arm](18, 73);
-  const tag = FROM[arm](54, 74);
   return [
     move ? pathAcross(arm, move, colour) : '',
     car({ x, y, colour, turn: heading[arm] + 180, indicator: move === 'ahead' ? undefined : move }),
-    driver === 'Tú' ? you(...tag) : badge(driver, ...tag),
+    nameTag(driver, ...FROM[arm](54, 74)),
   ].join('');
 }
+
+type Driving = Parameters<typeof car>[0] & { x: number; tagY?: number };
+
+/** A named car, by default eastbound in the lower lane of a two-lane road with its name below. */
+export const driving = (driver: Driver, { tagY = 156, ...vehicle }: Driving) =>
+  car({ y: 118, turn: heading.east, colour: colourOf[driver], ...vehicle }) +
+  nameTag(driver, vehicle.x, tagY);
+
+/** A grey car that the question does not name, placed like `driving`. */
+export const otherCar = (vehicle: Parameters<typeof car>[0]) =>
+  car({ y: 118, turn: heading.east, colour: palette.silver, ...vehicle });

@@ -22,6 +22,7 @@ export const palette = {
   block: '#F1EEE7',
   pavement: '#DADFE6',
   berma: '#A3ABB7',
+  gravel: '#C9B99B',
   asphalt: '#667080',
   cycleLane: '#6FA8DC',
 

@@ -1,5 +1,5 @@
 import { carabinero, carabineroFromAbove } from '../drawing/carabinero';
-import { arriving } from '../drawing/junctions';
+import { arriving, otherCar } from '../drawing/junctions';
 import { glow, greenArrow, housing, trafficLight } from '../drawing/lights';
 import { palette } from '../drawing/palette';
 import { crossroads, laneX, stopLine, straightRoad } from '../drawing/roads';
@@ -38,8 +38,7 @@ const waitingOnGreen = [
   trafficLight({ x: 116, y: 170, lit: 'green', scale: 0.9 }),
 ].join('');
 
-const lastInQueue = (x: number) =>
-  car({ x, y: 118, turn: heading.east, colour: palette.silver, braking: true });
+const lastInQueue = (x: number) => otherCar({ x, braking: true });
 
 const lanePanel = (lane: number, symbol: string) =>
   place({ x: laneX(lane, 3), y: 44 }, housing(32, 32), symbol);

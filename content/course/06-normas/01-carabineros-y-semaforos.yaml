@@ -39,7 +39,7 @@ pages:
   - key: roja-y-flechas
     title: Luz roja y flechas verdes
     body: |
-      Con **luz roja** te detienes antes de la línea de detención y no te mueves hasta que aparezca la verde. Da lo mismo la hora o que no venga nadie. Pasarse una roja es una infracción **gravísima**.
+      Con **luz roja** te detienes antes de la línea de detención y no te mueves hasta que aparezca la verde. Da lo mismo la hora o que no venga nadie, y tampoco puedes virar a la derecha si ninguna señal lo autoriza. Pasarse una roja es una infracción **gravísima**.
 
       Algunos semáforos agregan una **flecha verde**, que abre el paso en una sola dirección.
 
@@ -112,14 +112,14 @@ concepts:
         wrong:
           - text: No, debía detenerse un instante y después obedecerle
             note: Las dos órdenes no se suman; la de Carabineros reemplaza a la del letrero.
-          - text: Sí, siempre que por la otra calle no hubiera autos esperando
+          - text: Sí, pero solo si no había otros autos esperando
             note: La orden vale haya o no otros autos; a ellos les toca esperar.
         explanation: Carabineros dirige según lo que ocurre en ese momento, algo que un letrero no puede hacer. Por eso su orden prevalece.
       - variation: 3
         text: ¿Cuándo manda la indicación de un carabinero por sobre la de un semáforo?
         answer: Siempre que esté dirigiendo el tránsito
         wrong:
-          - text: Cuando el semáforo está apagado o intermitente
+          - text: Si el semáforo está apagado o intermitente
             note: También manda si el semáforo funciona con normalidad.
           - text: Cuando su orden es la de detenerse
             note: Prevalece igual cuando te hace avanzar con luz roja.
@@ -233,7 +233,7 @@ concepts:
       - variation: 3
         situation: true
         text: Con luz verde, Paula cruza una avenida. En su pista hay unos 15 metros libres pasado el cruce, pero la pista vecina está llena. ¿Hizo bien?
-        answer: Sí, porque solo cuenta el espacio de su propia pista
+        answer: Sí, porque cuenta el espacio de su propia pista
         wrong:
           - text: No, porque ambas pistas debían estar despejadas
             note: El espacio se mide en la pista por la que circulas.
@@ -260,7 +260,7 @@ concepts:
         text: Se enciende la luz amarilla mientras te acercas a un cruce. ¿De qué depende que puedas seguir?
         answer: De que ya no sea posible detenerme con seguridad
         wrong:
-          - text: De que alcance a salir del cruce antes de la luz roja
+          - text: De que alcance a pasar antes de la roja
             note: Aunque alcances, debes parar si puedes hacerlo con seguridad.
           - text: De que no haya peatones ni autos esperando
             note: Un cruce vacío no cambia la orden de detenerse.
@@ -302,7 +302,7 @@ concepts:
         wrong:
           - text: Sí, cediendo antes el paso a los peatones
             note: Eso vale con la verde redonda; la flecha limita la dirección.
-          - text: No, salvo que antes me detenga del todo
+          - text: Sí, después de detenerme por completo
             note: Detenerte no habilita una dirección que la flecha no muestra.
         explanation: Cuando una flecha ocupa el lugar de la verde redonda, el permiso vale para esa dirección y ninguna otra.
       - variation: 3
@@ -347,7 +347,7 @@ concepts:
       - variation: 3
         situation: true
         text: Ante una roja intermitente, Camila reduce la velocidad, comprueba que no viene nadie y cruza la calle sin llegar a detenerse. ¿Cómo actuó?
-        answer: Bien, porque solo debía parar si venía alguien
+        answer: Bien, porque no había a quién dejar pasar
         wrong:
           - text: Mal, porque debía detenerse antes de cruzar
             note: La detención obligatoria es propia del PARE y de la roja fija.
