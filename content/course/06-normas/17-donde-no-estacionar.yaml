@@ -62,6 +62,8 @@ pages:
       - Caminos públicos con **dos o más pistas en un mismo sentido**, tanto en la calzada como **en la berma**.
 
       Fíjate en el último caso: la berma sirve para estacionar en un camino de una pista por sentido, pero no en una carretera de dos.
+
+      Es distinto donde se prohíbe solo estacionar, como frente a un garaje: ahí sí puedes parar a dejar a alguien.
   - key: distancias
     title: Los metros que debes dejar
     body: |

@@ -189,7 +189,7 @@ concepts:
         wrong:
           - text: Un auto con neblineros
             note: Los neblineros van abajo, cerca del suelo, y no sobre los focos.
-          - text: Un carro de bomberos
+          - text: Una patrulla de Carabineros
             note: Dos luces amarillas fijas en lo alto no son balizas de emergencia.
         explanation: Los vehículos de carga y de locomoción colectiva llevan luces amarillas en sus esquinas superiores, que marcan su ancho y su altura.
       - variation: 2

@@ -67,7 +67,7 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Subes a Farellones en una camioneta de tracción trasera y encuentras esta señal. Tienes un solo par. ¿En qué ruedas lo instalas?
+        text: Subes a Farellones en una camioneta de tracción trasera y encuentras esta señal. Llevas un solo par de lo que exige. ¿En qué ruedas lo instalas?
         picture: sign-RO-8
         alt: Señal blanca con un neumático dentro de un círculo rojo y la leyenda USO OBLIGATORIO DE CADENAS
         answer: En las dos traseras
