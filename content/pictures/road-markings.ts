@@ -72,7 +72,7 @@ const fork = [
 ].join('');
 
 export const pictures: Pictures = {
-  'c6-partes-de-la-via': scene(
+  'c6-calzada-pista-y-eje': scene(
     straightRoad(),
     pedestrian({ x: 100, y: 55, turn: heading.east, scale: 0.8 }),
     car({ x: 130, y: 118, turn: heading.east }),

@@ -6,7 +6,7 @@ pages:
     body: |
       Las normas usan palabras precisas, y conviene conocerlas antes de seguir. Una **vía** es cualquier lugar destinado al tránsito. En zona urbana se llama calle o avenida; en zona rural, **camino**.
 
-      ![Una calle vista desde arriba, con la acera, la calzada, una pista y el eje señalados](c6-partes-de-la-via)
+      ![Una calle vista desde arriba, con la acera, la calzada, una pista y el eje señalados](c6-calzada-pista-y-eje)
 
       | Nombre | Qué es |
       | --- | --- |
