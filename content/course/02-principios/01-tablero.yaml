@@ -146,7 +146,7 @@ concepts:
         explanation: Los testigos verdes confirman que pusiste algo en funcionamiento, como las luces bajas o un intermitente.
       - variation: 3
         situation: true
-        text: Camino a Rancagua ves estos tres testigos encendidos. ¿Cuáles exigen atención inmediata?
+        text: Camino a Rancagua ves estos tres testigos encendidos. ¿Cuál o cuáles exigen atención inmediata?
         picture: c2-tres-testigos
         alt: Tres testigos encendidos; el A es amarillo, el B es verde y el C es rojo
         answer: El testigo C

@@ -213,7 +213,7 @@ concepts:
         explanation: En el segundo que tardas en reaccionar recorres unos 7 × 3 = 21 metros.
       - variation: 2
         situation: true
-        text: A 36 km/h recorres 10 m mientras reaccionas. Si vas igual de atento a 72 km/h, ¿cuántos metros recorres?
+        text: A 36 km/h recorres 10 m mientras reaccionas. Con la misma atención y a 72 km/h, ¿cuántos metros recorres?
         answer: 20 m
         wrong:
           - text: 10 m

@@ -97,7 +97,7 @@ concepts:
       - variation: 2
         situation: true
         text: Un amigo se sienta detrás de ti y no se abrocha. Dice que el riesgo es suyo. Tú llevas cinturón. En un choque frontal, ¿a quién puede dañar su decisión?
-        answer: A él y a mí, aunque yo vaya bien sujeto
+        answer: A él y a mí, aunque yo lleve cinturón
         wrong:
           - text: Solo a él, porque a mí me protege el respaldo
             note: El respaldo no contiene a un adulto lanzado hacia adelante.

@@ -241,7 +241,7 @@ concepts:
         explanation: Debe quedar casi tocando la cabeza, con su borde superior entre los ojos y la coronilla.
       - variation: 2
         situation: true
-        text: Ya sentado en tu posición de manejo, mides el espacio entre tu cabeza y el apoya cabezas. ¿Cuál es el máximo aceptable?
+        text: Ya en tu posición de manejo, mides el espacio entre tu cabeza y el apoya cabezas. ¿Cuál es el máximo aceptable?
         answer: 4 cm
         wrong:
           - text: 2 cm

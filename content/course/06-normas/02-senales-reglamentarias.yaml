@@ -187,7 +187,7 @@ concepts:
         explanation: Es No virar en U. Prohíbe la trayectoria que dibuja, la de regresar por la misma vía.
       - variation: 3
         situation: true
-        text: Avanzas lento por el centro de Concepción y aparece esta señal. ¿Qué no debes hacer?
+        text: Avanzas lento por el centro de Concepción y aparece esta señal. ¿Qué conducta es la que prohíbe?
         picture: sign-RPO-17
         alt: Círculo de borde rojo con un auto sobre una superficie cuadriculada, tachado
         answer: Quedar parado dentro de la intersección

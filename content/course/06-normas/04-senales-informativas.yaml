@@ -92,7 +92,7 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Despiertas de una siesta como copiloto y lo primero que ves es este letrero. Por su color, ¿por dónde es probable que vayan?
+        text: Despiertas de una siesta como copiloto y ves este letrero, que apunta hacia otro camino. Por su color, ¿por dónde es probable que vayan ahora?
         picture: sign-ID-1b
         alt: Letrero verde con forma de flecha, con un destino y una ruta en letras blancas
         answer: Por una vía que no es autopista ni autovía
@@ -219,7 +219,7 @@ concepts:
         text: Manejas con varios ciclistas a tu derecha y todos pasan junto a esta señal. ¿Qué cambia desde ahí?
         picture: sign-IO-7b
         alt: Cuadrado azul con una bicicleta y unas líneas blancas, cruzado por una barra roja
-        answer: Se acaba su franja, y debo estar atento a que entren a mi pista
+        answer: Se acaba su franja, y pueden incorporarse a mi pista
         wrong:
           - text: Se les prohíbe seguir, y deben detenerse y bajarse
             note: La prohibición muestra la bicicleta tachada dentro de un anillo rojo.
@@ -280,12 +280,12 @@ concepts:
         explanation: El naranja identifica a las señales transitorias, que se retiran cuando terminan los trabajos.
       - variation: 3
         situation: true
-        text: Por una repavimentación cierran un tramo de autopista y debes seguir los letreros del desvío. ¿De qué color serán?
-        answer: Naranjas, como las demás señales de la obra
+        text: Por una repavimentación cierran un tramo de autopista y debes seguir los letreros del desvío. ¿De qué color será su fondo?
+        answer: Naranja
         wrong:
-          - text: Azules, como las demás señales que guían ahí
+          - text: Azul
             note: El azul es para la información permanente de la autopista.
-          - text: Amarillos, como las señales de advertencia
+          - text: Amarillo
             note: En una obra, la única señal amarilla es la que la anuncia.
         explanation: Las señales transitorias son naranjas tanto si advierten un peligro como si entregan información.
   - id: c6-senal-zona-de-trabajos
