@@ -6,12 +6,12 @@ import { place, stroke } from './svg';
 export const plot = (curve: string, width: number, height: number) =>
   stroke(`M0 ${-height}V0H${width}`, palette.muted, 1.5) + stroke(curve, palette.violet, 3.5);
 
-/** Three plots of 84x90 side by side, each under its name, with `across` naming their x axis. */
-export const plotsToCompare = (curves: Record<'A' | 'B' | 'C', string>, across: string) =>
+/** Two or three plots of 84x90 side by side, each under its name, with `across` naming their x axis. */
+export const plotsToCompare = (curves: Record<string, string>, across: string) =>
   Object.entries(curves)
-    .map(([name, curve], index) =>
+    .map(([name, curve], index, { length }) =>
       place(
-        { x: 16 + index * 102, y: 166 },
+        { x: 118 + (index - (length - 1) / 2) * (306 / length), y: 166 },
         badge(name, 42, -110),
         plot(curve, 84, 90),
         label(across, 42, 18, { bold: false }),
