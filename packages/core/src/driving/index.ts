@@ -5,3 +5,8 @@ export interface Route {
   rules: object;
   checkpointQuestionIds: string[];
 }
+
+/** A practical exam under way. It stays on its device until it ends. */
+export interface OpenPracticalExam {
+  id: string;
+}

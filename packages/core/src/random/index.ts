@@ -1,3 +1,5 @@
+import { sortedBy } from '../lists';
+
 /** Gives a number from 0 up to, but not including, 1. */
 export type Random = () => number;
 
@@ -13,9 +15,4 @@ export function seeded(seed: string): Random {
   };
 }
 
-export function shuffled<T>(items: readonly T[], random: Random): T[] {
-  return items
-    .map((item) => ({ item, rank: random() }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ item }) => item);
-}
+export const shuffled = <T>(items: readonly T[], random: Random): T[] => sortedBy(items, random);

@@ -1,2 +1,3 @@
+export * from './learner';
 export * from './merge';
 export * from './records';

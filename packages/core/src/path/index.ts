@@ -1,0 +1,3 @@
+export * from './next-step';
+export * from './plan';
+export * from './stages';

@@ -1,0 +1,119 @@
+import { needsPremium, unlockedChapters, unlockedConcepts } from '../access';
+import { daysBetween, type Moment } from '../calendar';
+import type { Course, CourseConcept, CourseTopic } from '../course';
+import { drawSession, hasRead, stateOf, tiersOf } from '../drill';
+import type { Route } from '../driving';
+import { groupedBy, sortedBy } from '../lists';
+import {
+  finalExamGate,
+  hasPassedPractical,
+  isMet,
+  MOCKS_TO_PASS,
+  passedExams,
+  passedRouteIds,
+  triedPsychoTests,
+} from '../progress';
+import { PSYCHO_TESTS, type Day, type Learner, type PsychoTest } from '../records';
+import { daysToExam } from './plan';
+
+export type OpenActivity = 'quiz' | 'exam' | 'practicalExam';
+
+/** The concepts that a session is for, and the topic that holds most of them. */
+export interface Focus {
+  count: number;
+  topic: CourseTopic;
+  otherTopics: number;
+}
+
+export type Step =
+  | { kind: 'resume'; activity: OpenActivity }
+  | { kind: 'reinforce' | 'practise' | 'review'; focus: Focus }
+  | { kind: 'read'; topic: CourseTopic; before: 'questions' | 'mastery' }
+  | { kind: 'route'; route: Route }
+  | { kind: 'psychoTest'; test: PsychoTest }
+  | { kind: 'rehearse'; daysLeft: number }
+  | { kind: 'mockExam'; toPass: number }
+  | { kind: 'practicalExam' | 'finalExam' | 'certificate' | 'freeWorkDone' };
+
+/** Nearest first: within so many days of the exam, an ensayo every so many days. */
+const REHEARSALS = [
+  { within: 3, every: 1 },
+  { within: 7, every: 2 },
+  { within: 14, every: 4 },
+  { within: 30, every: 7 },
+];
+
+function sessionOn(kind: 'reinforce' | 'practise' | 'review', concepts: CourseConcept[]) {
+  const byTopic = groupedBy(concepts, (concept) => concept.topic);
+  const [topic] = sortedBy([...byTopic], ([, own]) => -own.length)[0] ?? [];
+  return topic && { kind, focus: { count: concepts.length, topic, otherTopics: byTopic.size - 1 } };
+}
+
+function rehearsal(learner: Learner, today: Day): Step | undefined {
+  // The one free ensayo is worth more after the free chapter, and none helps before any study.
+  if (!learner.premium || learner.concepts.size === 0) return undefined;
+  const daysLeft = daysToExam(learner, today);
+  const pace = daysLeft !== null && REHEARSALS.find(({ within }) => daysLeft <= within);
+  if (!pace) return undefined;
+  const last = learner.examAttempts.at(-1);
+  if (last && daysBetween(last.day, today) < pace.every) return undefined;
+  return { kind: 'rehearse', daysLeft };
+}
+
+function study(course: Course, learner: Learner, now: number): Step | undefined {
+  const drawn = drawSession(course, learner, { kind: 'course' }, now).map(({ concept }) => concept);
+  const { practice, fresh } = tiersOf(drawn, learner, now);
+  const topics = unlockedChapters(course, learner).flatMap((chapter) => chapter.topics);
+  for (const topic of topics.filter((topic) => !hasRead(learner, topic))) {
+    if (learner.topics.get(topic.id)?.quizDone) return { kind: 'read', topic, before: 'mastery' };
+    if (fresh.some((concept) => concept.topic === topic)) {
+      return { kind: 'read', topic, before: 'questions' };
+    }
+  }
+  return (
+    sessionOn('practise', [...practice, ...fresh]) ??
+    sessionOn('review', tiersOf(unlockedConcepts(course, learner), learner, now).fading)
+  );
+}
+
+function practice(course: Course, learner: Learner): Step | undefined {
+  const passed = passedRouteIds(learner.routeRuns);
+  const route = course.routes.find(({ id }) => !passed.has(id));
+  if (route && !needsPremium(learner, { kind: 'route', routeId: route.id })) {
+    return { kind: 'route', route };
+  }
+  const test = PSYCHO_TESTS.find((test) => !triedPsychoTests(learner).has(test));
+  if (test) return { kind: 'psychoTest', test };
+  if (hasPassedPractical(learner) || needsPremium(learner, { kind: 'practicalExam' })) {
+    return undefined;
+  }
+  return { kind: 'practicalExam' };
+}
+
+function exams(course: Course, learner: Learner): Step {
+  if (passedExams(learner, 'final').length > 0) return { kind: 'certificate' };
+  const toPass = MOCKS_TO_PASS - passedExams(learner, 'mock').length;
+  if (toPass > 0 && !needsPremium(learner, { kind: 'mockExam' }))
+    return { kind: 'mockExam', toPass };
+  return { kind: finalExamGate(course, learner).every(isMet) ? 'finalExam' : 'freeWorkDone' };
+}
+
+/** The one thing to do now. It is never locked while unlocked work remains. */
+export function nextStep(
+  course: Course,
+  learner: Learner,
+  open: OpenActivity | null,
+  { now, today }: Moment,
+): Step {
+  if (open) return { kind: 'resume', activity: open };
+  const weak = unlockedConcepts(course, learner).filter(
+    (concept) => stateOf(learner, concept) === 'reinforce',
+  );
+  return (
+    sessionOn('reinforce', weak) ??
+    rehearsal(learner, today) ??
+    study(course, learner, now) ??
+    practice(course, learner) ??
+    exams(course, learner)
+  );
+}

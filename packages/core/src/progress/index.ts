@@ -1,0 +1,4 @@
+export * from './achievements';
+export * from './milestones';
+export * from './rewards';
+export * from './streak';
