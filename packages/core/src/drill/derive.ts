@@ -1,6 +1,8 @@
 import type { Course, CourseTopic } from '../course';
 import { groupedBy } from '../lists';
 import {
+  learnerWith,
+  NEW_LEARNER,
   ofKind,
   withId,
   type Answer,
@@ -9,8 +11,9 @@ import {
   type Learner,
   type WithId,
 } from '../records';
+import { answersFrom, type Choice } from './answers';
 import { compareAnswers, foldAnswers } from './fold';
-import { stateFrom } from './mastery';
+import { stateFrom, stateOf } from './mastery';
 
 const answersByConcept = (records: readonly Draft[]) =>
   groupedBy(ofKind(records, 'answer').map(withId), (answer) => answer.conceptId);
@@ -100,3 +103,9 @@ export function deriveProgress(
 /** What changes when the learner's records meet another version of the course. */
 export const deriveForNewCourse = (course: Course, learner: Learner) =>
   settle(course.topics, learner);
+
+/** Where a choice will leave its concept, so that feedback can say so before the write. */
+export function stateAfter(course: Course, learner: Learner, choice: Choice, now: number) {
+  const derived = deriveProgress(course, learner, answersFrom([choice], learner, now));
+  return stateOf(learnerWith(NEW_LEARNER, derived), choice.question.concept);
+}
