@@ -1,2 +1,3 @@
 export * from './bundle';
 export * from './course';
+export * from './search';

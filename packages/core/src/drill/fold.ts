@@ -9,12 +9,12 @@ export const compareAnswers = (a: Position, b: Position) =>
   a.order - b.order || Number(a.id > b.id) - Number(a.id < b.id);
 
 function step(before: ConceptProgress | undefined, answer: WithId<Answer>): ConceptProgress {
-  const { id, order, at, correct, variation, questionId, chosenIndex } = answer;
+  const { id, order, at, correct, variation, questionId, chosenIndex, contextId } = answer;
   const correctVariations = correct
     ? [...new Set([...(before?.correctVariations ?? []), variation])]
     : [];
   const openMistakes = (before?.openMistakes ?? []).filter((old) => old.questionId !== questionId);
-  if (!correct) openMistakes.push({ questionId, chosenIndex });
+  if (!correct) openMistakes.push({ questionId, chosenIndex, contextId });
   return {
     state: stateFrom(correctVariations),
     correctVariations,

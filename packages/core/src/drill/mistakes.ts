@@ -21,11 +21,11 @@ export const withQuestions = <Picked extends Mistake>(course: Course, picks: rea
  * In course order. A mistake is put right by answering that question well, or by proving its
  * concept again.
  */
-export const openMistakes = (course: Course, learner: Learner): AnsweredQuestion[] =>
+export const openMistakes = (course: Course, learner: Learner) =>
   withQuestions(
     course,
     course.concepts.flatMap(({ id }) => learner.concepts.get(id)?.openMistakes ?? []),
-  );
+  ).filter(({ question }) => !question.retired);
 
 export interface WeakConcept {
   concept: CourseConcept;

@@ -1,8 +1,7 @@
 import { needsPremium, unlockedChapters, unlockedConcepts } from '../access';
 import { daysBetween, type Moment } from '../calendar';
-import type { Course, CourseConcept, CourseTopic } from '../course';
+import type { Course, CourseConcept } from '../course';
 import { drawSession, hasRead, stateOf, tiersOf } from '../drill';
-import type { Route } from '../driving';
 import { groupedBy, sortedBy } from '../lists';
 import {
   finalExamGate,
@@ -13,27 +12,10 @@ import {
   passedRouteIds,
   triedPsychoTests,
 } from '../progress';
-import { PSYCHO_TESTS, type Day, type Learner, type PsychoTest } from '../records';
+import { PSYCHO_TESTS, type Day, type Learner } from '../records';
 import { daysToExam } from './plan';
-
-export type OpenActivity = 'quiz' | 'exam' | 'practicalExam';
-
-/** The concepts that a session is for, and the topic that holds most of them. */
-export interface Focus {
-  count: number;
-  topic: CourseTopic;
-  otherTopics: number;
-}
-
-export type Step =
-  | { kind: 'resume'; activity: OpenActivity }
-  | { kind: 'reinforce' | 'practise' | 'review'; focus: Focus }
-  | { kind: 'read'; topic: CourseTopic; before: 'questions' | 'mastery' }
-  | { kind: 'route'; route: Route }
-  | { kind: 'psychoTest'; test: PsychoTest }
-  | { kind: 'rehearse'; daysLeft: number }
-  | { kind: 'mockExam'; toPass: number }
-  | { kind: 'practicalExam' | 'finalExam' | 'certificate' | 'freeWorkDone' };
+import type { OpenActivity, Step } from './step';
+import { wordingOf, type Wording } from './wording';
 
 /** Nearest first: within so many days of the exam, an ensayo every so many days. */
 const REHEARSALS = [
@@ -98,22 +80,24 @@ function exams(course: Course, learner: Learner): Step {
   return { kind: finalExamGate(course, learner).every(isMet) ? 'finalExam' : 'freeWorkDone' };
 }
 
-/** The one thing to do now. It is never locked while unlocked work remains. */
+function reinforcement(course: Course, learner: Learner): Step | undefined {
+  const isWeak = (concept: CourseConcept) => stateOf(learner, concept) === 'reinforce';
+  return sessionOn('reinforce', unlockedConcepts(course, learner).filter(isWeak));
+}
+
+/** The one thing to do now, and why. It is never locked while unlocked work remains. */
 export function nextStep(
   course: Course,
   learner: Learner,
   open: OpenActivity | null,
   { now, today }: Moment,
-): Step {
-  if (open) return { kind: 'resume', activity: open };
-  const weak = unlockedConcepts(course, learner).filter(
-    (concept) => stateOf(learner, concept) === 'reinforce',
-  );
-  return (
-    sessionOn('reinforce', weak) ??
-    rehearsal(learner, today) ??
-    study(course, learner, now) ??
-    practice(course, learner) ??
-    exams(course, learner)
-  );
+): Step & Wording {
+  const step: Step = open
+    ? { kind: 'resume', activity: open }
+    : (reinforcement(course, learner) ??
+      rehearsal(learner, today) ??
+      study(course, learner, now) ??
+      practice(course, learner) ??
+      exams(course, learner));
+  return { ...step, ...wordingOf(step) };
 }

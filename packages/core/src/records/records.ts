@@ -64,7 +64,7 @@ export interface ConceptProgress {
   last: { id: string; order: number; at: Instant };
   mistakeCount: number;
   /** Mistakes not yet put right. */
-  openMistakes: Mistake[];
+  openMistakes: (Mistake & Pick<Answer, 'contextId'>)[];
   /** The `order` of the newest answer to each variation. */
   seen: Record<number, number>;
   /** FSRS's memory state. */
