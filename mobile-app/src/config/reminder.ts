@@ -1,0 +1,2 @@
+/** Local time: after work or classes, with the evening left to keep a streak. */
+export const REMINDER_HOUR = 20;
