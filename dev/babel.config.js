@@ -1,0 +1,1 @@
+module.exports = require('@pista-b/mobile-app/babel.config');
