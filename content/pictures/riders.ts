@@ -2,7 +2,6 @@ import { arrow } from '../drawing/arrows';
 import { palette } from '../drawing/palette';
 import { crossroads, cycleLane, straightRoad } from '../drawing/roads';
 import {
-  badge,
   callout,
   dimension,
   heading,

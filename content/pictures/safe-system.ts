@@ -4,7 +4,7 @@ import { palette } from '../drawing/palette';
 import { pedestrian, person } from '../drawing/people';
 import { roadLine, straightRoad, zebra } from '../drawing/roads';
 import { callout, heading, label, scene, tree } from '../drawing/scene';
-import { circle, place, rect, stroke, type Pictures } from '../drawing/svg';
+import { circle, rect, stroke, type Pictures } from '../drawing/svg';
 import { car, cyclist } from '../drawing/vehicles';
 
 const ZERO = 'M40 80a52 52 0 0 1 104 0v40a52 52 0 0 1-104 0z';

@@ -1,6 +1,6 @@
 import { arrow, paintedArrow } from '../drawing/arrows';
 import { impact } from '../drawing/impact';
-import { arriving, colourOf, driving, otherCar } from '../drawing/junctions';
+import { colourOf, driving, otherCar } from '../drawing/junctions';
 import { palette } from '../drawing/palette';
 import { crossroads, roadLine, straightRoad, streets, zebra } from '../drawing/roads';
 import { badge, dimension, heading, scene, you, type Point } from '../drawing/scene';

@@ -1,6 +1,6 @@
 import { markdownTexts, type Fault } from '@pista-b/core/bundle-schema';
 import type { Bundle } from '@pista-b/core/course';
-import { lexer, walkTokens, type Token } from 'marked';
+import { lexer, walkTokens, type MarkedToken, type Token } from 'marked';
 
 const HEADING_DEPTH = 3;
 /** What fits a screen 320 points wide. */
@@ -12,7 +12,7 @@ const DRAWN_BY_THE_APP = new Set(
 const holdsOnlyText = (tokens: Token[] = []) =>
   tokens.every(({ type }) => ['space', 'text', 'paragraph'].includes(type));
 
-function tokenFault(token: Token, figures: Token[]): string | false {
+function tokenFault(token: MarkedToken, figures: Token[]): string | false {
   switch (token.type) {
     case 'heading':
       return token.depth !== HEADING_DEPTH && 'has a heading that is not "###"';
@@ -40,7 +40,8 @@ function unsupported(markdown: string): string[] {
   );
   const messages = new Set<string>();
   void walkTokens(blocks, (token) => {
-    const message = tokenFault(token, figures);
+    // With no extensions installed, marked gives only its own kinds of token.
+    const message = tokenFault(token as MarkedToken, figures);
     if (message) messages.add(message);
   });
   return [...messages];

@@ -60,7 +60,7 @@ export class SourceFolder {
   /** An export of a TypeScript source, as it will read once it is JSON. */
   exported<T>(file: string, name: string, schema: Joi.Schema<T>): T | undefined {
     try {
-      const loaded: Record<string, unknown> = load(path.join(this.root, file));
+      const loaded = load(path.join(this.root, file)) as Record<string, unknown>;
       if (loaded[name] === undefined) return this.refuse(file, `must export "${name}"`);
       const data: unknown = JSON.parse(JSON.stringify(loaded[name]).normalize('NFC'));
       return this.validate(data, schema, () => file);

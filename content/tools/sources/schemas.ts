@@ -52,7 +52,8 @@ const shaped = (pattern: RegExp, example: string) =>
 const idWith = (prefix: string) =>
   shaped(new RegExp(`^${prefix}-${SLUG}$`), `${prefix}-some-name, in lower case without accents`);
 
-const keysOf = (pages: unknown) => (Array.isArray(pages) ? pages.map((page) => page?.key) : []);
+const keysOf = (pages: unknown) =>
+  Array.isArray(pages) ? pages.map((page: { key?: unknown } | null) => page?.key) : [];
 
 const pageKey = line
   .valid(Joi.in('/pages', { adjust: keysOf }))
