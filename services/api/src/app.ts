@@ -5,7 +5,7 @@ import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import type { HttpSettings } from './config/server.config';
-import { answerFailure, refuseUnknownPath } from './middleware/failure.middleware';
+import { answerFailures, refuseUnknownPath } from './middleware/failure.middleware';
 import { logRequests } from './middleware/request-log.middleware';
 
 const PREFLIGHT_SECONDS = 7200;
@@ -19,6 +19,6 @@ export function expressApp(routes: Router, { proxyHops }: HttpSettings, logger: 
   app.use(logRequests(logger), helmet(), compression());
   // Any origin may call: the API takes bearer tokens and sets no cookie.
   app.use(cors({ maxAge: PREFLIGHT_SECONDS }));
-  app.use(routes, refuseUnknownPath, answerFailure);
+  app.use(routes, refuseUnknownPath, answerFailures(logger));
   return app;
 }

@@ -3,7 +3,7 @@ import Joi from 'joi';
 import type { Change } from '../records';
 import { DATA_FIELDS } from './data';
 import { id, instant } from './fields';
-import { storageFault } from './storable';
+import { isObject, storageFault } from './storable';
 
 /** Nothing is converted or dropped, so the extra fields of a newer app survive an older server. */
 const AS_SENT: Joi.ValidationOptions = { convert: false, allowUnknown: true, presence: 'required' };
@@ -20,14 +20,11 @@ const SCHEMAS = new Map<unknown, Joi.ObjectSchema<Change>>(
 
 const KIND_SCHEMA = schemaOf({ kind: Joi.valid(...SCHEMAS.keys()) });
 
-const kindOf = (json: unknown) =>
-  typeof json === 'object' && json !== null && 'kind' in json ? json.kind : null;
-
 /** Checks one record of parsed JSON against its kind's schema. */
 export function checkChange(json: unknown): { change: Change } | { reason: string } {
   const fault = storageFault(json);
   if (fault) return { reason: `"record" ${fault}` };
 
-  const result = (SCHEMAS.get(kindOf(json)) ?? KIND_SCHEMA).validate(json);
+  const result = (SCHEMAS.get(isObject(json) && json.kind) ?? KIND_SCHEMA).validate(json);
   return result.error ? { reason: result.error.message } : { change: result.value };
 }

@@ -5,6 +5,7 @@ import {
   CONCEPT_STATES,
   EXAM_KINDS,
   PSYCHO_TESTS,
+  type ConceptProgress,
   type Preferences,
   type RecordData,
   type RecordKind,
@@ -17,8 +18,13 @@ const PREFERENCE_VALUES: Record<keyof Preferences, Joi.Schema> = {
   certificateName: Joi.string().allow(''),
 };
 
+/** The rest of a concept's progress is a device's working state, which no other device reads. */
+type Checked = Omit<RecordData, 'conceptProgress'> & {
+  conceptProgress: Pick<ConceptProgress, 'state' | 'correctVariations' | 'lastWrongAt'>;
+};
+
 /** The fields of each kind's `data`. The type keeps them in step with the records' own. */
-export const DATA_FIELDS: { [Kind in RecordKind]: Record<keyof RecordData[Kind], Joi.Schema> } = {
+export const DATA_FIELDS: { [Kind in RecordKind]: Record<keyof Checked[Kind], Joi.Schema> } = {
   answer: {
     questionId: id,
     conceptId: id,
@@ -37,12 +43,6 @@ export const DATA_FIELDS: { [Kind in RecordKind]: Record<keyof RecordData[Kind],
     state: Joi.valid(...CONCEPT_STATES),
     correctVariations: listOf(count),
     lastWrongAt: instant.allow(null).optional(),
-    // A device's working state. No device pulls it, so its inner shape is the device's business.
-    last: Joi.object().optional(),
-    mistakeCount: count.optional(),
-    openMistakes: Joi.array().optional(),
-    seen: Joi.object().optional(),
-    memory: Joi.object().optional(),
   },
   routeRun: {
     routeId: count,

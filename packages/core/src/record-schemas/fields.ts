@@ -1,11 +1,13 @@
 import Joi from 'joi';
 
-const DAY = /^[1-9]\d{3}-\d\d-\d\d$/;
+const DAY = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME_AND_ZONE = /^T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
-/** `Date` rolls 30 February over into March, which changes the day of the month. */
-const isDay = (text: string) =>
-  DAY.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
+function isDay(text: string): boolean {
+  const date = Number(text.slice(-2));
+  // Every month has 28 days. Past its last one, `Date` rolls over into the next month.
+  return DAY.test(text) && (date <= 28 || new Date(text).getUTCDate() === date);
+}
 
 const isInstant = (text: string) => isDay(text.slice(0, 10)) && TIME_AND_ZONE.test(text.slice(10));
 

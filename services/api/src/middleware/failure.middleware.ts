@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { Logger } from 'pino';
 
 import { ApiError } from '../api-error';
 
@@ -25,12 +26,14 @@ export const refuseUnknownPath: RequestHandler = (request) => {
   throw new ApiError('not_found', `There is no ${request.method} ${request.path}.`);
 };
 
-export const answerFailure: ErrorRequestHandler = (error: unknown, request, response, next) => {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  const failure = explain(error);
-  if (failure.status >= 500) request.log.error({ failure }, failure.message);
-  response.status(failure.status).json(failure.reply);
-};
+export const answerFailures =
+  (logger: Logger): ErrorRequestHandler =>
+  (error: unknown, { method, path }, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const failure = explain(error);
+    if (failure.status >= 500) logger.error({ method, path, failure }, failure.message);
+    response.status(failure.status).json(failure.reply);
+  };

@@ -1,20 +1,14 @@
-import type { Request, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** One line per request. Headers, query strings and bodies can hold secrets and are left out. */
-export const logRequests = (logger: Logger) =>
-  pinoHttp({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: ({ id, method, originalUrl }: Request) => ({
-        id,
-        method,
-        path: originalUrl.split('?', 1)[0],
-      }),
-      res: ({ statusCode }: Response) => ({ statusCode }),
-      // pino-http makes up an error for each 5xx. The real one is logged where it is answered.
-      err: () => undefined,
-    },
-  });
+export const logRequests =
+  (logger: Logger): RequestHandler =>
+  ({ method, path }, response, next) => {
+    const start = performance.now();
+    response.on('close', () => {
+      const status = response.writableEnded ? response.statusCode : null;
+      logger.info({ method, path, status, ms: Math.round(performance.now() - start) }, 'request');
+    });
+    next();
+  };
