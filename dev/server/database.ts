@@ -66,7 +66,7 @@ export const runOnServer = (url: string, statement: string) =>
 
 /** Creates the database if it is missing. A failure's message says in one line how to fix it. */
 export async function ensureDatabase(url: string): Promise<void> {
-  const name = decodeURIComponent(parse(url).pathname.slice(1));
+  const { database: name = '' } = new Client(parse(url).href);
   try {
     await run(url, 'SELECT 1');
   } catch (error) {
