@@ -1,7 +1,7 @@
 import { arrow, paintedArrow } from '../drawing/arrows';
 import { bridge } from '../drawing/bridge';
 import { palette } from '../drawing/palette';
-import { LANE, laneY, roadLine, straightRoad, zebra } from '../drawing/roads';
+import { LANE, laneY, roadLine, stopLine, straightRoad, zebra } from '../drawing/roads';
 import { badge, dimension, heading, label, scene, tallScene, WIDTH, you } from '../drawing/scene';
 import { place, rect, type Pictures } from '../drawing/svg';
 import { bus, car, truck } from '../drawing/vehicles';
@@ -95,6 +95,7 @@ export const pictures: Pictures = {
   'c6-bus-ante-paso-de-cebra': scene(
     straightRoad(),
     zebra({ x: 244, y: 100, turn }),
+    stopLine({ x: 223, y: 100, turn, lanes: 2 }),
     ...[0, 1].map((lane) => paintedArrow('ahead', { x: 30, y: laneY(lane), turn })),
     bus({ ...eastbound, x: 170 }),
     car({ x: 96, y: laneY(0), turn }),

@@ -82,6 +82,7 @@ export const pictures: Pictures = {
     lastInQueue(330),
     dimension([198, 118], [255, 118], '6 m', { colour: palette.white }),
   ),
+  'c6-roja-fija': closeUp({ lit: 'red' }),
   'c6-roja-flecha': closeUp({ lit: 'red', arrow: 'right' }),
   'c6-flecha-verde': closeUp({ arrow: 'ahead' }),
   'c6-roja-intermitente': closeUp({ lit: 'red', flashing: true }),

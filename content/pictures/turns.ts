@@ -2,7 +2,7 @@ import { arrow, paintedArrow } from '../drawing/arrows';
 import { impact } from '../drawing/impact';
 import { colourOf, driving, otherCar } from '../drawing/junctions';
 import { palette } from '../drawing/palette';
-import { crossroads, roadLine, straightRoad, streets, zebra } from '../drawing/roads';
+import { crossroads, roadLine, stopLine, straightRoad, streets, zebra } from '../drawing/roads';
 import { badge, dimension, heading, scene, you, type Point } from '../drawing/scene';
 import { rect, stroke, type Pictures } from '../drawing/svg';
 import { car, truck } from '../drawing/vehicles';
@@ -106,6 +106,8 @@ export const pictures: Pictures = {
     ]),
     roadLine('M0 100H190', 'dashed'),
     zebra({ x: 208, y: 100, turn: 90 }),
+    stopLine({ x: 186, y: 118, turn: 90 }),
+    stopLine({ x: 230, y: 82, turn: 90 }),
     driving('Tú', { x: 30 }),
     badge('A', 96, 100, palette.ink),
     badge('B', 208, 100, palette.ink),

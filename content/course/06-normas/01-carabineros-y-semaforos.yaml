@@ -39,7 +39,7 @@ pages:
   - key: roja-y-flechas
     title: Luz roja y flechas verdes
     body: |
-      Con **luz roja** te detienes antes de la línea de detención y no te mueves hasta que aparezca la verde. Da lo mismo la hora o que no venga nadie, y tampoco puedes virar a la derecha si ninguna señal lo autoriza. Pasarse una roja es una infracción **gravísima**.
+      Con **luz roja** te detienes antes de la línea de detención, la raya blanca que antecede al paso de peatones, y no te mueves hasta que aparezca la verde. Da lo mismo la hora o que no venga nadie, y tampoco puedes virar a la derecha si ninguna señal lo autoriza. Pasarse una roja es una infracción **gravísima**.
 
       Algunos semáforos agregan una **flecha verde**, que abre el paso en una sola dirección.
 
@@ -67,25 +67,6 @@ pages:
       ### En la línea del tren
 
       Los cruces ferroviarios tienen sus propias luces, y no se leen igual. Una roja, o dos rojas que se alternan, avisan que **se acerca un tren**. La luz blanca indica que no viene ninguno, pero el sistema puede fallar: comprueba siempre por tu cuenta que la vía esté despejada.
-  - key: luces-de-pista
-    title: Luces para una sola pista
-    body: |
-      No todas las luces que ves te hablan a ti. Algunas regulan una pista y dejan el resto de la calzada como estaba.
-
-      ### Semáforos para buses
-
-      Donde hay pistas exclusivas para el transporte público puede haber un semáforo aparte. Vale **únicamente para los vehículos que van por esa pista**. Sus colores significan lo de siempre, con una diferencia: **el verde puede ser reemplazado por blanco**. Si el bus de al lado parte y tu semáforo sigue en rojo, tú esperas.
-
-      ### Equis y flechas sobre la calzada
-
-      Para cerrar una pista por un tiempo se usan paneles luminosos colgados sobre ella, llamados señales de mensaje variable.
-
-      ![Tres paneles sobre tres pistas: una equis roja y dos flechas verdes](c6-pista-cerrada)
-
-      - Una **equis**, casi siempre roja: esa pista está cerrada. Cámbiate a una abierta.
-      - Una **flecha**: esa pista está abierta al tránsito.
-
-      La equis no es un semáforo en rojo. No te pide detenerte debajo a esperar, sino circular por otra pista.
 concepts:
   - id: c6-carabinero-prevalece
     title: Indicaciones que se contradicen
@@ -112,8 +93,8 @@ concepts:
         wrong:
           - text: No, debía detenerse un instante y después obedecerle
             note: Las dos órdenes no se suman; la de Carabineros reemplaza a la del letrero.
-          - text: Sí, pero solo si no había otros autos esperando
-            note: La orden vale haya o no otros autos; a ellos les toca esperar.
+          - text: No, ella manda sobre un semáforo y no sobre letreros
+            note: Su indicación prevalece sobre todas las demás, incluidos los letreros.
         explanation: Carabineros dirige según lo que ocurre en ese momento, algo que un letrero no puede hacer. Por eso su orden prevalece.
       - variation: 3
         text: ¿Cuándo manda la indicación de un carabinero por sobre la de un semáforo?
@@ -249,12 +230,12 @@ concepts:
       - variation: 1
         situation: true
         text: Vas a 50 km/h y la luz cambia a amarilla cuando te faltan unos 5 metros para el cruce. ¿Qué corresponde?
-        answer: Continuar con precaución
+        answer: Seguir con cuidado hasta salir del cruce
         wrong:
-          - text: Frenar a fondo de inmediato
+          - text: Frenar con fuerza, porque aún no entro al cruce
             note: En 5 metros no alcanzas a parar, y quedarías dentro del cruce.
-          - text: Cruzar tocando la bocina
-            note: La bocina se reserva para evitar un siniestro, no para anunciar que pasas.
+          - text: Frenar suave, aunque quede pasado de la línea
+            note: Terminarías detenido en el cruce justo cuando parte la otra calle.
         explanation: La amarilla ordena detenerse, salvo que te sorprenda tan cerca que frenar ya no sea seguro. Este es ese caso.
       - variation: 2
         text: Se enciende la luz amarilla mientras te acercas a un cruce. ¿De qué depende que puedas seguir?
@@ -275,6 +256,43 @@ concepts:
           - text: Debo detenerme si aún puedo hacerlo con seguridad
             note: Eso vale antes de entrar; adentro, parar bloquea el cruce.
         explanation: La amarilla existe para que el cruce quede vacío antes de la roja. Quien ya está dentro sigue con precaución.
+  - id: c6-luz-roja
+    title: Luz roja fija
+    rule: Con luz roja fija, detente antes de la línea de detención y no avances hasta la verde, tampoco para virar si nada lo autoriza. No respetarla es una infracción gravísima.
+    source: pp. 78, 83, 152
+    page: roja-y-flechas
+    questions:
+      - variation: 1
+        situation: true
+        text: Quieres virar a la derecha y enfrentas esta luz, que no parpadea. En la esquina no hay ningún letrero. ¿Cuándo puedes hacerlo?
+        picture: c6-roja-fija
+        alt: Un semáforo con la luz roja encendida y las otras dos apagadas
+        answer: Cuando el semáforo cambie a luz verde
+        wrong:
+          - text: Cuando me haya detenido y no venga nadie
+            note: Así es en otros países; en Chile, virar con roja exige una señal o una flecha que lo autorice.
+          - text: Cuando terminen de cruzar los peatones
+            note: Aunque el paso quede libre, la roja sigue ordenando detención.
+        explanation: La luz roja detiene también a quien va a virar. Sin una flecha verde ni un letrero que permita ese viraje, se espera la verde.
+      - variation: 2
+        text: Ante una luz roja fija, ¿qué marca el punto hasta donde puede llegar el primer auto de la fila?
+        answer: La raya blanca que antecede al paso de peatones
+        wrong:
+          - text: El poste en el que está instalado el semáforo
+            note: El poste puede estar más adelante, incluso al otro lado del cruce.
+          - text: El borde de la calzada que se va a cruzar
+            note: Para llegar hasta ahí, el auto taparía el paso de peatones.
+        explanation: Esa raya es la línea de detención. Todo el auto queda antes de ella, para dejar libres el paso de peatones y el cruce.
+      - variation: 3
+        situation: true
+        text: Bruno se detiene ante una luz roja, comprueba que no viene nadie y cruza la calle sin esperar la verde. ¿En qué caso cometió una infracción?
+        answer: Si la luz era fija, a cualquier hora del día
+        wrong:
+          - text: Si la luz era fija, salvo de madrugada
+            note: La roja fija significa lo mismo a toda hora.
+          - text: Siempre, fuera fija o intermitente
+            note: La roja intermitente equivale a un CEDA EL PASO y permite cruzar si no viene nadie.
+        explanation: La roja fija da dos órdenes, detenerse y no avanzar hasta la verde. Ni la hora ni la calle vacía levantan la segunda.
   - id: c6-flecha-verde
     title: Flecha verde del semáforo
     rule: Una flecha verde, sola o junto a la roja, permite avanzar con cuidado únicamente hacia donde apunta, respetando a peatones y otros vehículos.
@@ -295,25 +313,25 @@ concepts:
         explanation: La flecha es una excepción a la roja, válida para una sola dirección. Para las demás, el semáforo sigue cerrado.
       - variation: 2
         situation: true
-        text: Quieres virar a la derecha y ningún letrero lo prohíbe. El semáforo muestra esto. ¿Puedes hacerlo?
+        text: Llegas a un cruce donde ningún letrero prohíbe virar, y el semáforo muestra esto. ¿Hacia dónde puedes avanzar?
         picture: c6-flecha-verde
         alt: Un semáforo cuya única luz encendida es una flecha verde que apunta hacia arriba
-        answer: No, por ahora solo se puede seguir derecho
+        answer: Solo de frente, mientras siga así
         wrong:
-          - text: Sí, cediendo antes el paso a los peatones
+          - text: De frente o a la derecha, cediendo a los peatones
+            note: Ceder el paso no habilita una dirección que la flecha no muestra.
+          - text: Hacia cualquier lado, con precaución
             note: Eso vale con la verde redonda; la flecha limita la dirección.
-          - text: Sí, después de detenerme por completo
-            note: Detenerte no habilita una dirección que la flecha no muestra.
         explanation: Cuando una flecha ocupa el lugar de la verde redonda, el permiso vale para esa dirección y ninguna otra.
       - variation: 3
         situation: true
-        text: Con luz roja y flecha verde a la derecha, Andrés vira y dice que «con flecha, los demás tienen que esperarme». ¿Tiene razón?
-        answer: No, debe respetar a peatones y a vehículos que circulan en regla
+        text: Con luz roja y flecha verde a la derecha, Andrés deja pasar a un peatón y a un auto que circula con verde. Luego vira, con las dos luces aún encendidas. ¿Hizo bien?
+        answer: Sí, tenía que respetar el paso de ambos
         wrong:
-          - text: En parte, porque pasa antes que los vehículos, no que los peatones
+          - text: Sí, aunque ante el auto la preferencia era suya
             note: También debe respetar a los vehículos que circulan reglamentariamente.
-          - text: Sí, porque la flecha le reserva el cruce mientras dure
-            note: La flecha le permite entrar, pero no le asegura un cruce despejado.
+          - text: No, tenía que esperar a que se apagara la roja
+            note: La flecha lo autoriza a virar aunque la roja siga encendida.
         explanation: La flecha junto a la roja es un permiso para entrar con cuidado. No quita el paso a quienes ya lo tienen.
   - id: c6-semaforo-intermitente
     title: Semáforo intermitente
@@ -322,19 +340,19 @@ concepts:
     page: intermitentes
     questions:
       - variation: 1
-        text: En un cruce de calles, ¿a qué equivale esta luz?
+        text: En un cruce de calles, esta luz se enciende y se apaga una y otra vez. ¿A qué equivale?
         picture: c6-roja-intermitente
         alt: Un semáforo con la luz roja parpadeando
         answer: A una señal CEDA EL PASO
         wrong:
           - text: A una señal PARE
             note: Así es en otros países; en Chile no exige detenerse si la vía está despejada.
-          - text: A una señal NO ENTRAR
-            note: No cierra la calle; puedes cruzar si no viene nadie.
+          - text: A una advertencia de peligro
+            note: Eso indica la amarilla intermitente; con la roja, además, pasan primero los de la otra vía.
         explanation: Con roja intermitente puedes continuar después de comprobar que por la otra vía no se acerca nadie que haga riesgoso el cruce.
       - variation: 2
         situation: true
-        text: De madrugada, en Talca, te acercas a un semáforo que está así. ¿Qué debes hacer?
+        text: De madrugada, en Talca, te acercas a un semáforo en el que parpadea esta luz. ¿Qué debes hacer?
         picture: c6-amarilla-intermitente
         alt: Un semáforo con la luz amarilla parpadeando
         answer: Bajar la velocidad y cruzar con atención
@@ -354,41 +372,3 @@ concepts:
           - text: Mal, porque debía esperar a que diera la verde
             note: Un semáforo intermitente no está dando turnos que haya que esperar.
         explanation: La roja intermitente pide ceder el paso. Si verificas que no hay a quién cederlo, puedes seguir.
-  - id: c6-luces-de-pista
-    title: Luces de pistas especiales
-    rule: El semáforo de buses y la equis o flecha sobre la calzada regulan solo su pista. La equis la cierra; la flecha o la luz blanca le dan paso.
-    source: p. 80
-    page: luces-de-pista
-    questions:
-      - variation: 1
-        situation: true
-        text: Te acercas a estos paneles luminosos. ¿Qué debes hacer?
-        picture: c6-pista-cerrada
-        alt: Tres pistas con un panel sobre cada una. Sobre la tuya hay una equis roja; sobre las otras, flechas verdes
-        answer: Cambiarme a la pista del centro
-        wrong:
-          - text: Detenerme hasta que aparezca la flecha
-            note: La equis no es una luz roja que se espera; indica que esa pista no se usa.
-          - text: Seguir por mi pista, más lento
-            note: No es una advertencia; la pista está cerrada.
-        explanation: Cada panel rige para la pista que tiene debajo. La equis cierra la tuya y las flechas muestran cuáles siguen abiertas.
-      - variation: 2
-        situation: true
-        text: Esperas con luz roja junto a una pista exclusiva de buses. En el semáforo de esa pista se enciende una luz blanca. ¿Qué indica?
-        answer: Que pueden avanzar solo quienes van por esa pista
-        wrong:
-          - text: Que los buses deben prepararse para detenerse
-            note: El blanco reemplaza al verde, no al amarillo.
-          - text: Que se acerca un bus y hay que despejar el cruce
-            note: No detecta buses; es la luz de paso de esa pista.
-        explanation: En los semáforos del transporte público, el blanco puede hacer de verde. Tú sigues sujeto a tu propia luz roja.
-      - variation: 3
-        situation: true
-        text: Al entrar a un túnel ves sobre tu pista un panel con una flecha verde que apunta hacia abajo. ¿Qué te informa?
-        answer: Que mi pista está abierta al tránsito
-        wrong:
-          - text: Que en mi pista debo bajar la velocidad
-            note: La flecha apunta a la pista; no habla de la velocidad.
-          - text: Que mi pista lleva a la próxima salida
-            note: Los destinos van en señales informativas, no en estos paneles.
-        explanation: Estos paneles abren o cierran pistas según la necesidad del momento. Una pista cerrada mostraría una equis.

@@ -133,16 +133,16 @@ concepts:
         explanation: Es Ceda el paso. No tiene el anillo rojo habitual, pero es reglamentaria y te obliga a dar la preferencia a la otra vía.
       - variation: 2
         situation: true
-        text: En un camino rural recto y despejado pasas junto a esta señal y sigues a 65 km/h. ¿Cómo se califica tu conducta?
+        text: En un camino recto y despejado pasas junto a esta señal y sigues a 65 km/h. ¿Qué clase de mensaje desatendiste?
         page: medidas
         picture: sign-RR-1
         alt: Círculo blanco de borde rojo con el número 50
-        answer: Es una infracción, porque la cifra es la velocidad máxima
+        answer: Una restricción, así que cometí una infracción
         wrong:
-          - text: Es imprudente pero legal, porque la cifra es un consejo
+          - text: Una advertencia, así que respondo si hay un siniestro
+            note: Las advertencias son rombos amarillos. Esta señal obliga aunque no pase nada.
+          - text: Una recomendación, así que fui imprudente
             note: El anillo rojo identifica una señal que obliga, no una que aconseja.
-          - text: Es correcta, porque la cifra es solo un mínimo
-            note: La señal de velocidad mínima lleva escrita la palabra MÍNIMA.
         explanation: Un número dentro del anillo rojo es la velocidad máxima. Transgredir una señal reglamentaria es una infracción, esté como esté el camino.
       - variation: 3
         text: ¿Cuál de estas señales es reglamentaria?
@@ -192,10 +192,10 @@ concepts:
         alt: Círculo de borde rojo con un auto sobre una superficie cuadriculada, tachado
         answer: Quedar parado dentro de la intersección
         wrong:
-          - text: Circular por la calle adoquinada
-            note: La cuadrícula representa el área de un cruce, no un tipo de pavimento.
-          - text: Estacionar sobre la vereda
-            note: Las señales de estacionamiento usan la letra E.
+          - text: Cambiarse de pista dentro de la intersección
+            note: No cambiar de pista es una placa con una flecha y esas palabras escritas.
+          - text: Dejar el auto estacionado sobre la vereda
+            note: Las señales de estacionamiento usan la letra E; la cuadrícula representa un cruce.
         explanation: Es No bloquear cruce. Entra a la intersección únicamente si tienes espacio para salir de ella.
   - id: c6-senal-fin-restriccion
     title: Inicio y fin de una restricción
@@ -208,12 +208,12 @@ concepts:
         text: Camino a Pichilemu pasas esta señal. ¿Qué restricción empieza ahí?
         picture: sign-RPO-3
         alt: Círculo de borde rojo con dos autos, uno junto al otro, tachados
-        answer: La de no adelantar a otros vehículos
+        answer: No puedo adelantar a otros vehículos
         wrong:
-          - text: La de no estacionar en doble fila
-            note: Las prohibiciones de estacionar muestran una E tachada.
-          - text: La de circular en un solo sentido
-            note: El sentido del tránsito se indica con flechas, no con autos.
+          - text: No puedo detenerme en doble fila
+            note: Las prohibiciones de estacionar o detenerse muestran una E tachada.
+          - text: No puedo seguir si viene otro de frente
+            note: Eso lo ordena Preferencia al sentido contrario, que muestra dos flechas.
         explanation: Los dos autos lado a lado representan un adelantamiento, y la barra lo prohíbe desde ese punto.
       - variation: 2
         situation: true
@@ -255,14 +255,14 @@ concepts:
         explanation: Prohíbe la circulación de vehículos de carga. No afecta a los que transportan pasajeros.
       - variation: 2
         situation: true
-        text: Manejas tu auto y al inicio de una pista lateral ves esta señal. ¿Puedes usar esa pista?
+        text: Manejas tu auto y al inicio de una pista lateral ves esta señal. ¿Qué establece para esa pista?
         picture: sign-RO-15
         alt: Disco azul con una bicicleta blanca
-        answer: No, porque es solo para las bicicletas
+        answer: Que por ella circulan solo las bicicletas
         wrong:
-          - text: Sí, siempre que dé preferencia a las bicicletas
+          - text: Que en ella tienen preferencia las bicicletas
             note: El disco azul no reparte preferencias, sino que excluye a los demás vehículos.
-          - text: Sí, porque avisa que puede haber bicicletas
+          - text: Que en ella suelen aparecer bicicletas
             note: Ese aviso se da con un rombo amarillo.
         explanation: Es Solo bicicletas, una señal reglamentaria. El vehículo dibujado sobre azul es el único que puede circular ahí.
       - variation: 3
@@ -285,15 +285,15 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Conduces un furgón de 2 m de ancho y 2,6 m de alto. ¿Te impide el paso esta señal?
+        text: Conduces un furgón de 2 m de ancho y 2,6 m de alto. ¿Puedes seguir por una vía con esta señal?
         picture: sign-RR-7
         alt: Círculo de borde rojo con la medida 2,4 m entre dos triángulos, uno a cada lado
-        answer: No, porque limita el ancho
+        answer: Sí, porque lo que limita es el ancho
         wrong:
-          - text: Sí, porque limita la altura
+          - text: No, porque lo que limita es la altura
             note: En la señal de altura, los triángulos van arriba y abajo.
-          - text: Sí, porque limita ambas medidas
-            note: Cada señal limita una medida, la que encierran sus triángulos.
+          - text: Sí, porque el límite es para camiones
+            note: Rige para cualquier vehículo que supere esa medida.
         explanation: Los triángulos a los lados indican ancho máximo, y tus 2 m caben en los 2,4 m permitidos.
       - variation: 2
         text: ¿A qué se refiere la medida que aparece en esta señal?
@@ -317,8 +317,8 @@ concepts:
         wrong:
           - text: No, porque el total supera las 2 toneladas
             note: El límite de peso total muestra la cifra sola, sin el dibujo de las ruedas.
-          - text: Sí, porque las 2 toneladas son solo para remolques
-            note: El dibujo es un eje de cualquier vehículo, no un remolque.
+          - text: No, porque prohíbe los vehículos de carga
+            note: Esa prohibición muestra un camión tachado.
         explanation: La señal fija el peso máximo por eje. Cada uno de los tuyos carga 1,5 toneladas.
   - id: c6-senal-obligacion
     title: Anillo rojo sin barra
@@ -373,24 +373,24 @@ concepts:
         text: En medio de la calzada, justo delante de ti, está instalada esta señal. ¿Qué haces?
         picture: sign-RO-6b
         alt: Disco azul con una flecha blanca que apunta en diagonal hacia abajo y a la izquierda
-        answer: Paso por el lado izquierdo de ella
+        answer: Paso por la izquierda, que es el lado habilitado
         wrong:
           - text: Viro a la izquierda en la próxima esquina
             note: La flecha señala un lugar de la calzada, no un viraje.
-          - text: Paso por el lado que esté más despejado
-            note: Elegir el lado se permite cuando el disco tiene dos flechas.
+          - text: Paso por la derecha, lejos de lo que marca
+            note: La flecha no apunta a un peligro, sino al lado por el que debes pasar.
         explanation: Es Paso obligado izquierda. La flecha apunta al sector de la calzada por el que debes pasar.
       - variation: 2
         situation: true
         text: Te acercas a una isla de tránsito que tiene esta señal en la punta. ¿Qué pasos están habilitados?
         picture: sign-RO-6c
         alt: Disco azul con dos flechas blancas unidas arriba, que bajan en diagonal
-        answer: Tanto el de la derecha como el de la izquierda
+        answer: Los dos, y puedo elegir cualquiera
         wrong:
-          - text: El de la derecha, pues el otro viene en contra
+          - text: El derecho, pues el izquierdo viene en contra
             note: Si hubiera que pasar por la derecha, el disco tendría una sola flecha.
-          - text: Ninguno, pues los dos vienen en contra
-            note: Las flechas bajan porque señalan el suelo, no porque el tránsito venga hacia ti.
+          - text: Los dos, pero el izquierdo es para retornar
+            note: La señal no reserva ninguno de los lados para una maniobra.
         explanation: Es Paso vértice. La isla separa pistas de un mismo sentido y las dos están habilitadas.
       - variation: 3
         situation: true

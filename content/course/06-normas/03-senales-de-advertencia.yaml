@@ -127,15 +127,15 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Vas detrás de un camión lento, con la pista contraria libre, y pasas esta señal. ¿Qué corresponde hacer?
+        text: Pensabas adelantar a un camión lento, con la pista contraria libre, cuando pasas esta señal. ¿Qué corresponde hacer?
         picture: sign-PI-4
         alt: Rombo amarillo con una cruz negra
-        answer: Postergar el adelantamiento, porque viene un cruce de caminos
+        answer: Evitar el adelantamiento, porque viene un cruce de caminos
         wrong:
-          - text: Detenerme más adelante, porque viene un cruce ferroviario
+          - text: Detenerme, porque viene un cruce ferroviario
             note: La cruz simple es el plano de un cruce de caminos, sin línea de tren.
-          - text: Avanzar sin hacer ruido, porque viene un centro de salud
-            note: Los centros de salud se indican con una señal informativa azul.
+          - text: Pasarlo con precaución, porque un rombo no prohíbe nada
+            note: Después de una advertencia se evita adelantar, y al llegar a un cruce está prohibido.
         explanation: La señal advierte un cruce. Como después de toda advertencia de peligro, hay que evitar los adelantamientos.
       - variation: 2
         situation: true
@@ -361,10 +361,10 @@ concepts:
         alt: Rombo amarillo con una flecha recta hacia abajo a la izquierda y otra hacia arriba a la derecha
         answer: Me cambio a la derecha, porque habrá tránsito de frente
         wrong:
-          - text: Sigo donde voy, porque una mediana separará el tránsito
+          - text: Sigo donde voy, porque empezará una mediana
             note: Si empezara una mediana, habría una figura entre las flechas.
-          - text: Bajo una marcha, porque vienen subidas y bajadas
-            note: Las flechas muestran sentidos de circulación, no pendientes.
+          - text: Me preparo para ceder, porque se pasará por turnos
+            note: Eso lo ordena Preferencia al sentido contrario, que tiene anillo rojo y leyenda.
         explanation: Es Dos sentidos de tránsito. La pista por la que vas pasará a ser la de quienes vienen en contra.
   - id: c6-senal-personas
     title: Advertencias sobre personas
@@ -437,8 +437,8 @@ concepts:
             note: Las pendientes muestran el vehículo de perfil sobre una cuña.
           - text: Una ribera sin protección
             note: En esa señal el auto cae hacia el agua.
-          - text: Una vereda donde se puede estacionar
-            note: Un rombo amarillo advierte un peligro y no da permisos.
+          - text: Un pavimento muy resbaladizo
+            note: Esa señal muestra huellas onduladas bajo el auto.
         explanation: El auto tiene las ruedas de un lado más abajo que las del otro. Caer en ese escalón puede desestabilizarlo.
       - variation: 3
         situation: true

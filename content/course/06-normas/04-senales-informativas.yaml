@@ -92,14 +92,14 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Despiertas de una siesta como copiloto y ves este letrero, que apunta hacia otro camino. Por su color, ¿por dónde es probable que vayan ahora?
+        text: Este letrero apunta hacia otro camino. A juzgar por su color de fondo, ¿por qué tipo de vía vas tú ahora?
         picture: sign-ID-1b
         alt: Letrero verde con forma de flecha, con un destino y una ruta en letras blancas
-        answer: Por una vía que no es autopista ni autovía
+        answer: Por una que no es autopista ni autovía
         wrong:
           - text: Por una autopista o por una autovía
             note: En ellas, los letreros de destinos suelen ser azules.
-          - text: Por un circuito de interés turístico
+          - text: Por una de interés turístico
             note: El color propio de los atractivos turísticos es el café.
         explanation: En Chile, el verde es el color habitual de las señales informativas fuera de las autopistas y autovías.
       - variation: 2
@@ -180,8 +180,8 @@ concepts:
         wrong:
           - text: Que ahí estacionan solo vehículos autorizados
             note: El estacionamiento reservado lleva un anillo verde y la palabra RESERVADO.
-          - text: Que ahí hay un centro de emergencias
-            note: En las señales chilenas, la E significa estacionamiento.
+          - text: Que ahí se puede estacionar solo de día
+            note: Sin una leyenda que lo limite, el permiso vale a toda hora.
         explanation: Es Estacionamiento permitido. Sin anillo, barra ni leyenda, no excluye a nadie.
       - variation: 2
         situation: true
@@ -303,7 +303,7 @@ concepts:
         wrong:
           - text: Con un control de documentos de Carabineros
             note: El naranja corresponde a trabajos en la vía, no a controles policiales.
-          - text: Con un cruce provisorio para peatones
+          - text: Con trabajadores que cruzan a pie por una obra
             note: La figura no camina, sino que hace una indicación al tránsito.
         explanation: Es la señal Banderero. Acércate despacio, porque esa persona puede indicarte que te detengas.
       - variation: 2
@@ -314,16 +314,16 @@ concepts:
         wrong:
           - text: Tractores de los campos vecinos
             note: La maquinaria agrícola se advierte con un rombo amarillo.
-          - text: Grúas que retiran autos mal estacionados
-            note: El dibujo es un cargador, y el naranja indica trabajos en la vía.
+          - text: Cargadores de una mina cercana
+            note: Ese sería un riesgo permanente, y el naranja indica trabajos temporales en la vía.
         explanation: Es Tránsito de maquinaria. El fondo naranja te dice que son máquinas de una obra, que pueden entrar a tu pista.
       - variation: 3
         situation: true
-        text: Un domingo entras a un tramo con señales naranjas y no ves a nadie trabajando. ¿Cómo conduces?
-        answer: Con velocidad moderada, de principio a fin de la obra
+        text: Un domingo entras a un tramo con señales naranjas y no ves a nadie trabajando. ¿Dónde debes moderar la velocidad?
+        answer: En toda la obra, de principio a fin
         wrong:
-          - text: Como de costumbre, porque rigen en horario de faena
-            note: Las señales valen mientras estén instaladas, haya o no trabajadores.
-          - text: Con las luces de emergencia hasta salir de la obra
-            note: Lo que pide una obra es moderar la velocidad, no circular con esas luces.
+          - text: Donde vea máquinas o materiales en mi pista
+            note: La arena o el ripio sueltos pueden notarse cuando ya estás encima.
+          - text: Donde una señal fije una máxima menor
+            note: En una obra se modera la velocidad aunque no haya una cifra señalizada.
         explanation: Aunque no haya personas, puede haber arena, ripio o maquinaria en la vía.

@@ -106,10 +106,10 @@ concepts:
         text: Vas por un camino de ripio de doble tránsito en Chiloé, sin ninguna línea pintada. ¿Qué parte te corresponde?
         answer: La mitad derecha, venga o no alguien de frente
         wrong:
-          - text: El centro, mientras no venga nadie
+          - text: El centro, y la derecha si viene alguien
             note: El eje existe aunque no se vea, y por el centro lo estarías invadiendo.
-          - text: La huella más firme, esté al lado que esté
-            note: Una huella más cómoda no cambia el lado por el que se circula.
+          - text: La huella firme, y la derecha en las curvas
+            note: Una huella más cómoda no cambia el lado por el que se circula, tampoco en las rectas.
         explanation: Sin pintura, el eje es imaginario y divide la calzada en dos partes iguales, una para cada sentido.
       - variation: 3
         situation: true
@@ -132,12 +132,12 @@ concepts:
         text: El camión va a 30 km/h y no ves a nadie de frente. ¿Puedes usar la otra pista para pasarlo?
         picture: c6-camion-linea-continua
         alt: Tu auto va detrás de un camión en un camino con una línea blanca sin cortes al centro
-        answer: No, debo esperar a que cambie la demarcación
+        answer: No, hasta que cambie la demarcación
         wrong:
           - text: Sí, porque va a menos de la mitad del límite
             note: La lentitud del otro vehículo no crea una excepción.
-          - text: Sí, si el conductor me hace una seña
-            note: Otro conductor no puede autorizar lo que la línea prohíbe.
+          - text: No, hasta que él se cargue a la berma
+            note: Aunque te deje espacio, la línea sigue sin poder traspasarse.
         explanation: La línea continua marca un tramo donde salir de la pista es inseguro, aunque desde tu asiento parezca despejado.
       - variation: 2
         situation: true
@@ -177,21 +177,21 @@ concepts:
         explanation: En una línea mixta, cada cual obedece a la que tiene más cerca. La de A es la segmentada.
       - variation: 2
         situation: true
-        text: Subes hacia Farellones detrás de un bus. Al centro hay dos líneas, y la más cercana a ti es continua; la otra, segmentada. ¿Qué puedes hacer?
-        answer: Seguir detrás del bus, sin cruzar el eje
+        text: Subes hacia Farellones detrás de un bus. Al centro hay dos líneas, y la más cercana a ti es continua; la otra, segmentada. ¿Quiénes pueden adelantar en ese tramo?
+        answer: Los que bajan, pero no los que suben
         wrong:
-          - text: Adelantar, si vuelvo antes de que acabe la segmentada
-            note: Esa segmentada es para quienes vienen en sentido contrario.
-          - text: Adelantar, porque quien sube tiene prioridad
-            note: Ir de subida no cambia lo que ordena la línea de tu lado.
+          - text: Los que suben, pero no los que bajan
+            note: Quienes suben, como tú, tienen de su lado la línea continua.
+          - text: Ni los que suben ni los que bajan
+            note: La continua rige para un solo lado; el otro obedece a la segmentada.
         explanation: Para ti rige la continua. En ese tramo pueden adelantar únicamente los del otro sentido.
       - variation: 3
         text: ¿Para qué se pinta una línea continua junto a una segmentada en el eje de un camino?
         answer: Para dejar adelantar a uno solo de los sentidos
         wrong:
-          - text: Para dejar adelantar de día, pero no de noche
-            note: La demarcación vale igual a toda hora.
-          - text: Para dejar adelantar a autos, pero no a camiones
+          - text: Para avisar que pronto se prohibirá adelantar a todos
+            note: No es un aviso previo; ya rige, con una regla distinta para cada lado.
+          - text: Para dejar adelantar solo a los vehículos lentos
             note: No distingue entre vehículos, sino entre lados.
         explanation: Un mismo tramo puede ser seguro en una dirección e inseguro en la otra. La línea mixta da a cada lado su propia regla.
   - id: c6-uso-de-la-berma
@@ -212,12 +212,12 @@ concepts:
         explanation: La berma es una franja de seguridad, esté o no pavimentada. En ella puede haber alguien caminando o un auto en pana.
       - variation: 2
         text: En un camino rural, ¿cuál de estos motivos justifica traspasar la línea continua del borde?
-        answer: Detenerse por un neumático pinchado
+        answer: Detenerse en la berma por un neumático pinchado
         wrong:
-          - text: Avanzar despacio por llevar mucha carga
+          - text: Avanzar por la berma para que pase una fila
             note: Los vehículos lentos también deben ir por la calzada.
-          - text: Llegar a una salida cercana en un taco
-            note: Un taco no es una emergencia, por cerca que esté la salida.
+          - text: Circular por la berma cuando hay niebla
+            note: Con niebla se reduce la velocidad en la propia pista; en la berma puede haber alguien detenido.
         explanation: La berma debe estar libre justamente para quien sufre una emergencia y necesita quedarse fuera de la calzada.
       - variation: 3
         situation: true
@@ -296,13 +296,13 @@ concepts:
         explanation: La línea de detención existe aunque no se vea, y se entiende ubicada a no menos de un metro del paso.
       - variation: 3
         situation: true
-        text: En una calle recién pavimentada y aún sin marcas, Jorge espera la verde con el parachoques justo al borde de donde cruza la gente. ¿Está bien ubicado?
-        answer: No, debió quedar al menos un metro más atrás
+        text: En una calle recién pavimentada y aún sin marcas, Jorge espera la verde con el parachoques a metro y medio de donde cruza la gente. ¿Está bien ubicado?
+        answer: Sí, sin pintura se deja al menos un metro
         wrong:
           - text: Sí, sin pintura basta con no tapar el paso
-            note: Sin pintura rige una línea imaginaria, un metro antes del paso.
-          - text: No, debió quedar a diez metros de la esquina
-            note: Los diez metros de la esquina son una regla para estacionar.
+            note: No basta; rige una línea imaginaria, al menos un metro antes del paso.
+          - text: No, sin pintura se dejan al menos tres metros
+            note: Puede dejar más espacio, pero el mínimo es un metro.
         explanation: En un cruce con semáforo siempre hay una línea de detención, pintada o imaginaria, que deja un margen a quienes cruzan.
   - id: c6-reja-amarilla
     title: La reja amarilla
@@ -314,12 +314,12 @@ concepts:
         text: ¿Qué te exige la demarcación del centro de este cruce?
         picture: c6-reja-amarilla
         alt: Un cruce cubierto por líneas amarillas diagonales que forman cuadrados
-        answer: No quedar detenido sobre ella
+        answer: Entrar solo si podré salir sin parar
         wrong:
-          - text: Detenerme antes de pasar sobre ella
+          - text: Detenerme y mirar antes de entrar
             note: Con la salida despejada puedes pasar sin parar.
-          - text: No virar mientras paso sobre ella
-            note: No regula los virajes, sino el bloqueo del cruce.
+          - text: Ceder a peatones que cruzan en diagonal
+            note: No es un paso de peatones; esos se pintan de blanco.
         explanation: Es la marca de «no bloquear cruce». Mantiene libre la intersección para la otra calle cuando hay taco.
       - variation: 2
         situation: true
@@ -338,8 +338,8 @@ concepts:
         wrong:
           - text: Sí, porque despejó el cruce durante su luz verde
             note: La marca prohíbe quedar detenido ahí, con cualquier luz.
-          - text: No, porque debió encender las luces de emergencia
-            note: Esas luces no vuelven correcta una detención sobre la reja.
+          - text: No, porque con verde igual se para ante la reja
+            note: Con la salida despejada se puede pasar sin detenerse.
         explanation: La decisión se toma antes de entrar. Si no se ve espacio a la salida, se espera fuera de la reja.
   - id: c6-area-achurada
     title: Áreas achuradas
@@ -360,21 +360,21 @@ concepts:
         explanation: Es un área achurada. Funciona como una isla pintada que mantiene separados a quienes toman caminos distintos.
       - variation: 2
         situation: true
-        text: Te das cuenta tarde de que esa era tu salida. Entre ella y tú ya hay un área achurada, y no viene nadie. ¿Qué haces?
-        answer: Sigo hasta la próxima salida
+        text: Te das cuenta tarde de que esa era tu salida, y entre ella y tú ya hay un área achurada. ¿Qué uso puedes darle a esa área?
+        answer: Ninguno, y sigo hasta la próxima salida
         wrong:
-          - text: Señalizo y la cruzo con cuidado
-            note: Señalizar no permite circular sobre un achurado.
-          - text: La cruzo por su parte más angosta
-            note: La prohibición cubre toda el área, también la punta.
+          - text: Esperar en ella hasta tener un hueco
+            note: No es una zona de espera; sobre un achurado no se circula ni se para.
+          - text: Desacelerar en ella, señalizando
+            note: Para eso está la pista de desaceleración; el achurado no se pisa.
         explanation: Donde empieza el achurado terminó la oportunidad de cambiarse. Nadie espera que aparezca un auto desde ahí.
       - variation: 3
         situation: true
         text: Felipe estaciona cinco minutos sobre un área achurada, sin bajarse y sin tapar ninguna pista. ¿Cómo evalúas lo que hizo?
         answer: Mal, porque ahí no se puede ni siquiera circular
         wrong:
-          - text: Mal, porque ese espacio es para carga y descarga
-            note: El achurado no está reservado a nadie; debe quedar vacío.
+          - text: Mal, porque ahí se permite parar solo a dejar pasajeros
+            note: Tampoco sirve para eso; el achurado debe quedar vacío.
           - text: Bien, porque sigue al volante y no estorba
             note: Quedarse en el auto no levanta la prohibición.
         explanation: El área achurada es un margen libre entre flujos. Si no se puede pasar por encima, menos todavía estacionar.

@@ -88,12 +88,12 @@ concepts:
         text: Ya te detuviste ante esta señal. ¿Cuándo puedes reanudar la marcha?
         picture: sign-RPI-2
         alt: Una señal roja de ocho lados con la palabra PARE
-        answer: Cuando cruzar no implique ningún riesgo
+        answer: Cuando compruebe que cruzar no implica riesgo alguno
         wrong:
-          - text: Cuando haya contado tres segundos detenido
+          - text: Cuando lleve tres segundos con el auto quieto
             note: No hay un tiempo fijo; depende del tránsito de la otra vía.
-          - text: Cuando pasen los que llegaron antes que yo
-            note: El orden de llegada no cuenta; cedes también a los que vienen acercándose.
+          - text: Cuando pasen los que vienen por mi derecha
+            note: Ante un PARE cedes también a los que vienen por tu izquierda.
         explanation: Detenerse es la mitad de la orden. La otra mitad es esperar hasta que no exista posibilidad de siniestro.
       - variation: 2
         situation: true
@@ -114,8 +114,8 @@ concepts:
         wrong:
           - text: Sí, porque no había nadie a quien dejar pasar
             note: Eso bastaría ante un CEDA EL PASO, no ante un PARE.
-          - text: Sí, porque ir tan lento equivale a parar
-            note: Mientras el auto ruede, por lento que sea, no hay detención.
+          - text: No, tenía que esperar al menos tres segundos
+            note: La detención debe ser completa, pero no tiene una duración fija.
         explanation: El PARE exige una detención completa aunque la otra vía parezca vacía. Ir muy lento no es detenerse.
   - id: c6-ceder-el-paso
     title: Qué es ceder el paso
@@ -146,14 +146,14 @@ concepts:
             note: La que obliga siempre a detenerse es la señal PARE.
         explanation: La medida no es si hubo choque o susto. Quien tiene la preferencia debe poder seguir como si no estuvieras.
       - variation: 3
-        text: ¿Por qué conviene frenar con anticipación cuando te toca ceder el paso?
-        answer: Porque así el otro entiende que lo dejaré pasar
+        text: ¿Qué diferencia a un CEDA EL PASO de un PARE?
+        answer: Que obliga a detenerse solo cuando hace falta
         wrong:
-          - text: Porque así conservo mi turno de llegada al cruce
-            note: La preferencia no se reparte por orden de llegada.
-          - text: Porque así quedo libre del deber de detenerme
-            note: Si el otro vehículo está cerca, tendrás que detenerte igual.
-        explanation: Tu velocidad es un mensaje. Si frenas a último momento, quien tiene la preferencia duda y termina frenando también.
+          - text: Que obliga a ceder solo hacia la derecha
+            note: Las dos señales obligan a ceder hacia ambos lados.
+          - text: Que da el turno a quien llega primero
+            note: El orden de llegada no cuenta; la preferencia es de la otra vía.
+        explanation: Ante las dos señales, la preferencia es de quienes van por la otra vía. El CEDA EL PASO permite seguir despacio si nadie viene cerca.
   - id: c6-preferencia-derecha
     title: Cruce sin señales
     rule: En un cruce sin carabinero, semáforo ni señales, cede el paso a los vehículos que se acercan por tu derecha.
@@ -266,8 +266,8 @@ concepts:
         text: ¿Qué preferencia conserva quien se dispone a virar en un cruce?
         answer: Ninguna, ni ante vehículos ni ante peatones
         wrong:
-          - text: La misma de antes, si el viraje es a la derecha
-            note: La regla es igual para los dos lados.
+          - text: La que tiene ante quienes llegan por su izquierda
+            note: La regla de la derecha deja de favorecer a quien va a virar.
           - text: La que tiene ante ciclistas, pero no ante peatones
             note: Las bicicletas son vehículos y también pasan antes.
         explanation: Virar es cambiar de trayectoria y cruzar la de otros. La carga de esperar recae en quien hace la maniobra.
@@ -305,8 +305,8 @@ concepts:
         wrong:
           - text: Detenerme un instante antes de pasar
             note: El paso de cebra no es un PARE; te detienes si hay alguien.
-          - text: Pasar dando un toque breve de bocina
-            note: La bocina se usa únicamente para prevenir un siniestro.
+          - text: Bajar a 20 km/h, su límite legal
+            note: El paso de cebra no tiene una máxima propia; exige ceder a quien va a cruzar.
         explanation: La detención se debe a quien cruza o está por cruzar. Con el paso y las aceras vacíos, puedes continuar.
   - id: c6-entrar-al-transito
     title: Entrar y salir del tránsito
@@ -341,10 +341,10 @@ concepts:
         text: Paraste diez segundos junto a la solera para dejar a tu hermana. Señalizas para partir y ves venir un auto por detrás. ¿Quién debe ceder?
         answer: Yo, por breve que haya sido la detención
         wrong:
-          - text: Él, porque yo no alcancé a estacionar
-            note: Basta una detención para perder la preferencia.
-          - text: Yo, salvo que lleve un rato señalizando
-            note: Señalizar por más tiempo no te da el paso.
+          - text: Él, porque yo voy adelante y ya avisé
+            note: Ni la posición ni el intermitente te dan el paso.
+          - text: Yo, pero solo si llegué a apagar el motor
+            note: Basta una detención, con el motor andando, para perder la preferencia.
         explanation: Al ponerte en marcha vuelves a entrar al tránsito, y quienes ya circulan pasan primero.
   - id: c6-ceder-a-emergencia
     title: Vehículos de emergencia
@@ -368,8 +368,8 @@ concepts:
         wrong:
           - text: Me detengo de inmediato ahí, para que me esquive
             note: Detenido en medio de la pista te conviertes en un obstáculo.
-          - text: Sigo igual y enciendo las luces de emergencia
-            note: Las luces no le abren paso; necesita que despejes la pista.
+          - text: Sigo en mi pista, para ser predecible
+            note: Delante de él le cierras el camino; necesita que te corras a un lado.
         explanation: Lo esencial es dejarle un pasillo. La detención viene después, si es necesaria para que termine de pasar.
       - variation: 3
         situation: true

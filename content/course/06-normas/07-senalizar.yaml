@@ -82,8 +82,8 @@ concepts:
         wrong:
           - text: Señalizar, mirar los espejos y desplazarme
             note: Así anuncias una maniobra sin saber todavía si es posible.
-          - text: Señalizar, reducir la velocidad y desplazarme
-            note: Falta mirar, que es el primer paso.
+          - text: Mirar los espejos y señalizar al desplazarme
+            note: La señal debe darse antes de empezar a moverte, con tiempo.
         explanation: Primero averiguas si hay espacio, luego avisas y al final te mueves.
       - variation: 2
         situation: true
@@ -92,8 +92,8 @@ concepts:
         wrong:
           - text: De inmediato, para que sepa lo que pienso hacer
             note: Puede creer que te cruzarás ya, y frenar o esquivarte de golpe.
-          - text: Justo cuando empiece a cruzar la línea
-            note: La señal debe darse antes de la maniobra, con tiempo.
+          - text: Cuando la tenga justo a mi costado
+            note: Con la moto al lado todavía no puedes cambiarte, y la señal puede asustarla.
         explanation: El cambio de pista se señaliza cuando ya tienes la seguridad de poder hacerlo.
       - variation: 3
         situation: true
@@ -125,23 +125,23 @@ concepts:
         explanation: Un intermitente habla de lo que hará quien lo enciende. Quédate atrás hasta que el camión termine su maniobra.
       - variation: 2
         situation: true
-        text: Tras rozar a otro auto al cambiarse de pista, Tomás alega que llevaba varios segundos señalizando. ¿Lo excusa eso?
-        answer: No, igual debía comprobar que podía cambiarse
+        text: Tomás señaliza durante varios segundos para cambiarse de pista, pero el auto que viene por ella, algo más atrás, no reduce. ¿Quién tiene la preferencia?
+        answer: El otro, por mucho que Tomás señalice
         wrong:
-          - text: Sí, el otro tenía que abrirle espacio
+          - text: Tomás, porque va más adelante y avisó con tiempo
             note: Facilitar el cambio es buena convivencia, pero la señal no da preferencia.
-          - text: Sí, siempre que avisara 30 metros antes
-            note: Ninguna anticipación lo libera de tener precaución.
+          - text: El otro, hasta que Tomás señalice por 30 metros
+            note: Ninguna anticipación le da el paso ni lo libera de tener precaución.
         explanation: Señalizar a tiempo es una obligación, y hacer la maniobra sin riesgo es otra. Cumplir una no reemplaza la otra.
       - variation: 3
-        text: ¿Qué consigues al encender el intermitente con la debida anticipación?
-        answer: Solo informar a los demás de mi intención
+        text: En una carretera, ¿cuál de estos es un uso correcto del intermitente izquierdo?
+        answer: Avisar a quien me sigue que saldré a adelantar
         wrong:
-          - text: Ganar la preferencia sobre quien viene más atrás
-            note: La preferencia no cambia por señalizar.
-          - text: Obligar a quien me sigue a reducir su velocidad
-            note: La señal le permite prepararse, pero no es una orden.
-        explanation: La señal sirve para que los demás sepan a qué atenerse. Decidir si la maniobra es segura sigue siendo tarea tuya.
+          - text: Avisar a quien me sigue que puede pasarme
+            note: Es una costumbre peligrosa, porque esa señal significa que tú irás a la izquierda.
+          - text: Pedir espacio a quien viene a mi lado
+            note: La señal no abre el paso; se enciende cuando ya sabes que puedes cambiarte.
+        explanation: La señal debe ser inequívoca. Si la usas para dar otros mensajes, quien te sigue ya no sabe si vas a moverte.
   - id: c6-anticipacion-viraje
     title: Cuándo señalizar un viraje
     rule: Señaliza un viraje al menos 30 metros antes, y más cuanto más rápido vayas. En una carretera de 100 km/h, unos 300 a 400 metros.
@@ -250,10 +250,10 @@ concepts:
         text: ¿Cuál de estos es un uso correcto de las luces intermitentes de emergencia?
         answer: Advertir que quedé detenido por una falla
         wrong:
-          - text: Avisar que estaré solo un minuto en doble fila
+          - text: Advertir que dejo a un pasajero en doble fila
             note: Las luces no autorizan una detención prohibida.
-          - text: Pedir preferencia porque voy con una urgencia
-            note: No convierten tu auto en un vehículo de emergencia.
+          - text: Advertir que voy lento buscando una calle
+            note: No hay un desperfecto ni un riesgo, y con ellas encendidas no puedes señalizar un viraje.
         explanation: Estas luces dicen «aquí hay un vehículo detenido o un riesgo». Usarlas para otra cosa les quita credibilidad.
   - id: c6-uso-de-la-bocina
     title: El uso de la bocina
@@ -265,8 +265,8 @@ concepts:
         text: ¿En cuál de estos casos está permitido tocar la bocina?
         answer: Un auto retrocede hacia el mío sin haberme visto
         wrong:
-          - text: El auto de adelante no parte con la luz verde
-            note: Es una molestia, pero no hay un siniestro que prevenir.
+          - text: Voy a sobrepasar a un ciclista que no me ha visto
+            note: Cerca de ciclistas no se toca, porque el susto puede hacerlos caer.
           - text: Voy a entrar a un túnel angosto y sin iluminación
             note: En los túneles y sus accesos no se toca la bocina.
         explanation: La bocina se reserva para cuando es estrictamente necesaria para evitar un siniestro, como ese choque inminente.

@@ -152,12 +152,12 @@ concepts:
       - variation: 3
         situation: true
         text: Ibas a tres segundos de una camioneta cuando empieza a llover. Ambos bajan de 100 a 80 km/h. ¿Qué haces con tu cuenta?
-        answer: La alargo, por el pavimento mojado
+        answer: Le sumo tiempo, aunque ahora voy más lento
         wrong:
           - text: La mantengo, porque ya bajé la velocidad
             note: Tres segundos son para buenas condiciones, a cualquier velocidad.
-          - text: La acorto, para ver mejor sus luces
-            note: Acercarte te quita margen justo cuando más cuesta frenar.
+          - text: La mantengo, porque sirve con todo clima
+            note: Con mal tiempo o un camino en mal estado, tres segundos se quedan cortos.
         explanation: La cuenta se ajusta sola a la velocidad, pero no al clima. Con condiciones adversas hay que sumarle tiempo.
   - id: c6-espacio-en-la-fila
     title: Circular en fila
@@ -170,9 +170,9 @@ concepts:
         text: Viajas a La Serena con dos autos de amigos, por un camino de una pista por sentido. ¿Cómo deben ir?
         answer: Separados, de modo que otro auto quepa entre ustedes
         wrong:
-          - text: Juntos, para que los adelanten de una vez
+          - text: Juntos y por la derecha, para ocupar poco camino
             note: Obligarían a un adelantamiento muy largo y peligroso.
-          - text: Juntos y con las luces de emergencia, como caravana
+          - text: Juntos y con las luces encendidas, como caravana
             note: Encender luces no los exime de dejar espacio.
         explanation: Quien adelanta necesita poder volver a su pista después de cada vehículo. La ley exige dejarle ese lugar.
       - variation: 2
@@ -191,8 +191,8 @@ concepts:
         wrong:
           - text: Para ver los neumáticos traseros del camión
             note: Esa referencia sirve cuando estás detenido en un semáforo.
-          - text: Para que el camión pueda retroceder
-            note: La norma piensa en quien adelanta, no en un retroceso.
+          - text: Para que me vea por sus espejos
+            note: Conviene que te vea, pero lo que la ley exige es un lugar para quien adelanta.
         explanation: Si te pegas al camión, quien venga detrás tendrá que pasar a los dos de una vez, sin dónde refugiarse.
   - id: c6-ubicacion-en-la-pista
     title: Tu lugar en la carretera
@@ -225,10 +225,10 @@ concepts:
         text: ¿Cuál es la razón principal para ir cargado a la derecha en una carretera de una pista por sentido?
         answer: Que otros pueden adelantar cuando no deben
         wrong:
-          - text: Que ese lado del pavimento tiene más agarre
-            note: La adherencia no es mejor en la orilla.
-          - text: Que las motos tienen derecho a ir por el eje
-            note: El eje no es una pista para ningún vehículo.
+          - text: Que así tengo más a mano la berma
+            note: Lo que te protege es la distancia al eje; por la berma no se circula.
+          - text: Que las motos pueden pasar por mi pista
+            note: Dentro de tu pista pueden sobrepasarte únicamente si estás detenido.
         explanation: No controlas los errores ajenos, pero sí cuánto espacio queda para que no terminen en un choque.
   - id: c6-pasar-junto-a-estacionados
     title: Junto a autos estacionados
@@ -250,11 +250,11 @@ concepts:
         text: Avanzas así por una calle de un solo sentido, a 30 km/h. ¿Qué deberías corregir?
         picture: c6-pegado-a-estacionados
         alt: Tu auto pasa a 30 centímetros de una fila de autos estacionados, con espacio libre a su izquierda
-        answer: Apartarme de la fila, aunque los autos se vean vacíos
+        answer: La separación, aunque los autos se vean vacíos
         wrong:
-          - text: Apartarme de la fila solo si veo a alguien en un auto
+          - text: La separación, solo si veo a alguien adentro
             note: Desde atrás cuesta ver a los ocupantes, y también puede salir un peatón.
-          - text: Nada, porque 30 centímetros es la distancia que se pide
+          - text: Nada, porque 30 cm bastan a esa velocidad
             note: Esa medida es la separación máxima de la cuneta al estacionar.
         explanation: Una puerta abierta ocupa mucho más que 30 centímetros, y no avisa.
       - variation: 3
@@ -262,9 +262,9 @@ concepts:
         text: Pasas junto a una larga fila de autos estacionados cerca de una feria, y ya dejaste espacio para sus puertas. ¿Qué más corresponde?
         answer: Ir más lento y mirar entre los autos
         wrong:
-          - text: Dar toques de bocina para anunciarme
+          - text: Ir más lento y avisar con toques de bocina
             note: La bocina no se usa como aviso de rutina.
-          - text: Encender las luces de emergencia
+          - text: Ir más lento, con las luces de emergencia
             note: Indican un vehículo detenido, y no te ayudan a ver a nadie.
         explanation: Los autos estacionados esconden a quien va a cruzar. A menor velocidad alcanzas a frenar si aparece.
   - id: c6-pista-izquierda
@@ -278,10 +278,10 @@ concepts:
         text: Vas a la velocidad máxima por la pista izquierda de una autopista, y la derecha está despejada. ¿Qué es lo recomendable?
         answer: Pasarme a la derecha y dejar libre la otra
         wrong:
-          - text: Seguir ahí, pues ya voy al límite
-            note: Ir al límite no es motivo para ocupar la pista de sobrepaso.
-          - text: Seguir ahí, pues la otra es de camiones
-            note: La pista derecha es para todos los vehículos.
+          - text: Seguir ahí, para evitar un cambio de pista
+            note: Ese cambio sí hace falta, porque despeja la pista de sobrepaso.
+          - text: Seguir ahí y dejar la otra a los más lentos
+            note: La pista derecha es para todos, también para quien va al límite.
         explanation: Dejar libre la izquierda permite que los sobrepasos ocurran por donde todos los esperan.
       - variation: 2
         situation: true
@@ -299,8 +299,8 @@ concepts:
         wrong:
           - text: Que vaya a virar a la izquierda en la esquina
             note: Para virar te acercas al eje, pero sin traspasarlo.
-          - text: Que el pavimento esté más parejo por ese lado
-            note: La comodidad no cuenta; tu lado tiene que estar impedido.
+          - text: Que quiera abrirme para virar cómodo a la derecha
+            note: El viraje a la derecha se prepara junto al borde derecho.
         explanation: La mitad izquierda es del sentido contrario. Se ocupa para adelantar o cuando no es posible pasar por la derecha.
   - id: c6-una-pista-a-la-vez
     title: Cruzar varias pistas
@@ -347,15 +347,15 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Quieres pasarte a la pista izquierda. ¿Cómo descubres a la moto que va en esa posición?
+        text: Quieres pasarte a la pista izquierda. ¿Cómo te aseguras de descubrir a una moto que va en esa posición?
         picture: c6-moto-al-costado
         alt: Una moto circula por la pista izquierda, a la altura de la parte trasera de tu auto
-        answer: Girando un instante la cabeza
+        answer: Con un vistazo por encima del hombro
         wrong:
-          - text: Mirando bien el espejo interior
+          - text: Con un vistazo al espejo interior
             note: Ese espejo muestra lo que va detrás, no lo que va al costado.
-          - text: Señalizando y esperando su bocina
-            note: Comprobar que la pista está libre es tarea tuya, antes de señalizar.
+          - text: Con un vistazo al espejo lateral izquierdo
+            note: Hay que mirarlo, pero deja sin cubrir la zona junto a la parte trasera del auto.
         explanation: Junto a la parte trasera del auto hay una zona que los espejos no cubren. Se revisa mirando sobre el hombro.
       - variation: 2
         situation: true

@@ -195,13 +195,14 @@ concepts:
             note: Puedes quedar atrapado entre el bus y la acera.
         explanation: El bus no puede girar más cerrado. Si te detienes antes, le dejas lugar para enderezarse.
       - variation: 3
-        text: Un camión con acoplado ocupa dos pistas mientras dobla en una esquina. ¿Cómo debes entender esa maniobra?
-        answer: Como algo normal, porque en una sola no cabe
+        situation: true
+        text: Vas detrás de un camión con acoplado, que ocupa parte de las dos pistas mientras dobla a la derecha. ¿Qué corresponde hacer?
+        answer: Quedarme atrás hasta que termine de virar
         wrong:
-          - text: Como un descuido que merece un bocinazo
-            note: No es un descuido; su largo lo obliga a abrirse.
-          - text: Como señal de que viró muy rápido
-            note: Aun a paso de peatón necesita ese espacio.
+          - text: Pasarlo despacio por el espacio de su izquierda
+            note: Su parte trasera barre más de una pista y puede cerrarte ese espacio.
+          - text: Doblar con cuidado a su lado, junto a la cuneta
+            note: Ese hueco se cierra a medida que el acoplado gira.
         explanation: El espacio que barre un vehículo largo al girar puede superar el ancho de una pista. Cuenta con eso y espera.
   - id: c6-viraje-izquierda
     title: El viraje a la izquierda
@@ -289,20 +290,20 @@ concepts:
         text: La entrada a la parcela que buscas queda a tu izquierda, justo antes de la cima de una loma. ¿Qué es lo indicado?
         answer: Seguir de largo y volver desde otro lugar
         wrong:
-          - text: Parar junto al eje y virar si no oigo a nadie
-            note: El oído no reemplaza a la vista; alguien puede estar por asomar.
-          - text: Tocar la bocina y virar sin demora
-            note: La bocina no detiene a quien viene oculto tras la cima.
+          - text: Parar junto al eje, con las ruedas derechas, y virar
+            note: Así se espera donde hay buena vista; aquí alguien puede asomar mientras cruzas.
+          - text: Señalizar desde lejos y virar muy despacio
+            note: Quien viene oculto tras la cima no ve tu señal, y te encontraría atravesado.
         explanation: La loma esconde a los vehículos hasta que están encima. Ahí conviene renunciar al viraje a la izquierda.
       - variation: 2
         situation: true
         text: Vas a virar a la izquierda, pero un camión detenido enfrente te tapa la otra pista del sentido contrario. ¿Cómo procedes?
         answer: Paro y me asomo de a poco hasta ver bien
         wrong:
-          - text: Viro apenas su conductor me haga una seña
+          - text: Espero a que su conductor me dé el paso y viro
             note: Su seña no asegura que la pista oculta esté libre.
-          - text: Viro de una vez, mientras el camión me cubre
-            note: El camión no frena a quienes pasan por su costado.
+          - text: Viro despacio y de corrido, señalizando
+            note: Aunque vayas lento, entrarías a la pista oculta sin haberla visto.
         explanation: Avanzar muy lento te va abriendo la vista y te deja frenar si aparece alguien.
       - variation: 3
         text: ¿En cuál de estos lugares conviene renunciar a un viraje a la izquierda, aunque no esté prohibido?
@@ -310,8 +311,8 @@ concepts:
         wrong:
           - text: En un cruce urbano que no tiene semáforo
             note: Con buena vista, basta con ceder el paso.
-          - text: En una recta donde viene un auto detrás
-            note: Ahí basta con señalizar con tiempo y ubicarse bien.
+          - text: En una recta rural con máxima de 100 km/h
+            note: Con buena vista, basta con señalizar desde lejos y ubicarse bien.
         explanation: Para virar necesitas ver que nadie llegará mientras cruzas. Una curva cerrada te quita esa certeza.
   - id: c6-viraje-en-u
     title: Dónde virar en U
@@ -333,16 +334,16 @@ concepts:
         explanation: A mitad de cuadra y con línea segmentada la maniobra se permite, porque no sorprende a peatones ni a quienes salen de otra calle.
       - variation: 2
         situation: true
-        text: En una avenida con bandejón central, junto a una abertura, ves esta señal. ¿Qué te indica?
+        text: Buscas dónde devolverte por una avenida con bandejón. Esta abertura tiene la señal de la imagen; la siguiente, a mitad de cuadra y en plena recta, no tiene ninguna. ¿Dónde puedes hacerlo?
         picture: sign-RPO-2c
         alt: Un círculo rojo con una flecha que sube, da media vuelta y baja, cruzada por una diagonal
-        answer: Que ahí no puedo devolverme por la otra calzada
+        answer: En la siguiente, porque ahí nada lo prohíbe
         wrong:
-          - text: Que ahí no puedo hacer ningún viraje a la izquierda
-            note: Prohíbe la media vuelta; el viraje a la izquierda tiene su propia señal.
-          - text: Que ahí no puedo circular marcha atrás
-            note: La flecha muestra un giro de 180 grados, no un retroceso.
-        explanation: En las avenidas con bandejón se puede virar en U, salvo donde se prohíbe expresamente, como aquí.
+          - text: En ninguna, porque nada lo autoriza
+            note: No se necesita autorización; basta con que no esté prohibido.
+          - text: En la próxima esquina que tenga semáforo
+            note: En las intersecciones no se vira en U, tengan o no semáforo.
+        explanation: En las avenidas con bandejón se puede virar en U, salvo donde se prohíbe expresamente, como en la abertura que tiene esta señal.
       - variation: 3
         text: A mitad de cuadra, en una calle recta y plana de doble tránsito, ¿qué hace falta para poder virar en U?
         answer: Que el eje no sea continuo y nada lo prohíba
@@ -377,8 +378,8 @@ concepts:
         wrong:
           - text: Sí, la línea segmentada lo permite
             note: La línea no basta; también hay que estar a 200 metros del puente.
-          - text: No, en zona rural nunca se permite
-            note: Se permite, lejos de puentes, curvas y otros puntos críticos.
+          - text: No, ninguna señal lo autoriza
+            note: No hace falta una autorización; aquí lo impide el puente.
         explanation: La prohibición abarca 200 metros a cada lado de un puente, y estás a 150.
       - variation: 3
         text: En un camino con línea segmentada y buena visibilidad, ¿dónde está permitido dar media vuelta?

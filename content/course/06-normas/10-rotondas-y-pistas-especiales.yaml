@@ -40,6 +40,25 @@ pages:
       Son de uso exclusivo de bicicletas y otros **ciclos**. Ningún otro vehículo puede usarlas, tampoco una moto pequeña. Una bicicleta con motor eléctrico auxiliar cuenta como ciclo si no supera los 250 watts y la ayuda se corta a los 25 km/h.
 
       Algunas ciclovías tienen topes o soleras, y otras apenas una línea pintada. **Las dos valen lo mismo.**
+  - key: luces-de-pista
+    title: Luces para una sola pista
+    body: |
+      No todas las luces que ves te hablan a ti. Algunas regulan una pista y dejan el resto de la calzada como estaba.
+
+      ### Semáforos para buses
+
+      Donde hay pistas exclusivas para el transporte público puede haber un semáforo aparte. Vale **únicamente para los vehículos que van por esa pista**. Sus colores significan lo de siempre, con una diferencia: **el verde puede ser reemplazado por blanco**. Si el bus de al lado parte y tu semáforo sigue en rojo, tú esperas.
+
+      ### Equis y flechas sobre la calzada
+
+      Para cerrar una pista por un tiempo se usan paneles luminosos colgados sobre ella, llamados señales de mensaje variable.
+
+      ![Tres paneles sobre tres pistas: una equis roja y dos flechas verdes](c6-pista-cerrada)
+
+      - Una **equis**, casi siempre roja: esa pista está cerrada. Cámbiate a una abierta.
+      - Una **flecha**: esa pista está abierta al tránsito.
+
+      La equis no es un semáforo en rojo. No te pide detenerte debajo a esperar, sino circular por otra pista.
   - key: horarios
     title: Vías que cambian con la hora
     body: |
@@ -102,8 +121,8 @@ concepts:
         wrong:
           - text: Hizo lo correcto, porque se cede a la derecha
             note: Dentro de la rotonda, ella pasa antes que quienes esperan.
-          - text: Debió seguir, porque ella iba más rápido
-            note: La preferencia viene de estar dentro, no de la velocidad.
+          - text: Debió seguir, salvo que fuera una minirrotonda
+            note: En una minirrotonda también cede quien va a entrar.
         explanation: Los de atrás no esperan una detención dentro de la rotonda. Usar tu preferencia también te hace predecible.
   - id: c6-salir-de-rotonda
     title: Salir de una rotonda
@@ -130,8 +149,8 @@ concepts:
         wrong:
           - text: Con el intermitente izquierdo
             note: Aunque tu destino quedaba a la izquierda, de la rotonda se sale hacia la derecha.
-          - text: Con un toque al freno
-            note: Las luces de freno no dicen hacia dónde vas.
+          - text: Con mi posición, sin señalizar
+            note: Ubicarte bien no reemplaza la señal de salida.
         explanation: Como giras con la isla a tu izquierda, todas las salidas quedan a tu derecha.
       - variation: 3
         situation: true
@@ -175,14 +194,14 @@ concepts:
         explanation: La línea se vuelve segmentada justo donde se permite entrar para preparar el viraje.
       - variation: 3
         situation: true
-        text: En la Alameda, Hernán entra a la pista de buses por un tramo segmentado y sigue por ella cuatro cuadras, hasta la esquina donde vira. ¿Actuó bien?
-        answer: No, debió entrar recién en el tramo previo a su esquina
+        text: En la Alameda, en hora punta, Hernán entra a la pista de buses por el tramo segmentado previo a una esquina, y vira en ella. ¿Actuó bien?
+        answer: Sí, porque necesitaba esa pista para doblar
         wrong:
-          - text: Sí, porque al final la usó para hacer un viraje
-            note: Recorrer cuatro cuadras no era necesario para virar.
-          - text: Sí, siempre que no haya demorado a ningún bus
-            note: La pista es exclusiva aunque esté vacía.
-        explanation: El permiso cubre lo estrictamente necesario para el viraje, y no las cuadras anteriores.
+          - text: Sí, porque los tramos segmentados son de uso libre
+            note: Aun en esos tramos, se entra únicamente si es necesario para virar.
+          - text: No, porque a esa hora debía doblar desde su pista
+            note: El permiso para entrar a virar no depende de la hora.
+        explanation: Se cumplen las dos condiciones, línea segmentada y necesidad de virar. Si hubiera seguido de largo por esa pista, habría faltado la segunda.
   - id: c6-ciclovia-exclusiva
     title: Quién usa la ciclovía
     rule: Las ciclovías son solo para bicicletas y otros ciclos, aunque estén separadas apenas por una línea pintada.
@@ -219,6 +238,44 @@ concepts:
           - text: La pintada es exclusiva solo en horas punta
             note: Una ciclovía no tiene horario.
         explanation: La separación puede ser física o visual. Lo que reserva el espacio es que sea una ciclovía.
+  - id: c6-luces-de-pista
+    title: Luces de pistas especiales
+    rule: El semáforo de buses y la equis o flecha sobre la calzada regulan solo su pista. La equis la cierra; la flecha o la luz blanca le dan paso.
+    source: p. 80
+    page: luces-de-pista
+    questions:
+      - variation: 1
+        situation: true
+        text: Te acercas a estos paneles luminosos. ¿Qué debes hacer?
+        picture: c6-pista-cerrada
+        alt: Tres pistas con un panel sobre cada una. Sobre la tuya hay una equis roja; sobre las otras, flechas verdes
+        answer: Cambiarme al centro, porque mi pista no se puede usar
+        wrong:
+          - text: Detenerme, porque mi pista espera su turno
+            note: La equis no es una luz roja que se espera; indica que esa pista no se usa.
+          - text: Seguir más lento, porque en mi pista hay congestión
+            note: No es una advertencia; la pista está cerrada.
+        explanation: Cada panel rige para la pista que tiene debajo. La equis cierra la tuya y las flechas muestran cuáles siguen abiertas.
+      - variation: 2
+        situation: true
+        text: Esperas con luz roja junto a una pista exclusiva de buses. En el semáforo de esa pista se enciende una luz blanca. ¿Qué indica?
+        answer: Que pueden avanzar solo quienes van por esa pista
+        wrong:
+          - text: Que los buses deben prepararse para detenerse
+            note: El blanco reemplaza al verde, no al amarillo.
+          - text: Que se acerca un bus y hay que despejar el cruce
+            note: No detecta buses; es la luz de paso de esa pista.
+        explanation: En los semáforos del transporte público, el blanco puede hacer de verde. Tú sigues sujeto a tu propia luz roja.
+      - variation: 3
+        situation: true
+        text: Al entrar a un túnel ves sobre tu pista un panel con una flecha verde que apunta hacia abajo. ¿Qué te informa?
+        answer: Que mi pista está abierta al tránsito
+        wrong:
+          - text: Que en mi pista debo bajar la velocidad
+            note: La flecha apunta a la pista; no habla de la velocidad.
+          - text: Que mi pista lleva a la próxima salida
+            note: Los destinos van en señales informativas, no en estos paneles.
+        explanation: Estos paneles abren o cierran pistas según la necesidad del momento. Una pista cerrada mostraría una equis.
   - id: c6-vias-con-horario
     title: Vías con horario
     rule: Una vía reversible cambia de sentido según la hora, y una vía exclusiva se reserva al transporte público en ciertos horarios. Manda el letrero.
@@ -244,14 +301,14 @@ concepts:
         wrong:
           - text: La pista izquierda, lejos de los paraderos
             note: Una vía exclusiva reserva toda la calzada, no una pista.
-          - text: Cualquiera, si llevo pasajeros
-            note: Llevar acompañantes no te convierte en transporte público.
+          - text: Los tramos con línea segmentada
+            note: Eso vale para entrar a virar en una pista de buses, no para recorrer una vía exclusiva.
         explanation: Durante su horario, la calzada completa queda para el transporte público. Después vuelve a ser de todos.
       - variation: 3
         text: ¿Qué caracteriza a una vía con tránsito reversible?
         answer: Que su sentido depende de la hora del día
         wrong:
-          - text: Que permite virar en U en todas sus esquinas
+          - text: Que tiene retornos para cambiar de sentido
             note: El nombre no se refiere a devolverse.
           - text: Que en horas punta queda para los buses
             note: Esa es una vía exclusiva.
@@ -288,8 +345,8 @@ concepts:
         text: En plena bajada, una familia estaciona en la pista de emergencia porque un niño se mareó. ¿Cuál es el principal problema?
         answer: Que puede entrar un vehículo incapaz de detenerse
         wrong:
-          - text: Que puede necesitarla una patrulla para adelantar
+          - text: Que puede necesitarla una ambulancia para pasar
             note: No es una pista de circulación para vehículos de emergencia.
-          - text: Que la ocupan los camiones lentos para dejar pasar
-            note: No es una pista para tránsito lento.
+          - text: Que puede necesitarla quien pinche un neumático
+            note: Tampoco es para cambiar un neumático; debe estar siempre vacía.
         explanation: Quien entra ahí viene sin frenos y no puede esquivar nada. La pista tiene que estar siempre libre.

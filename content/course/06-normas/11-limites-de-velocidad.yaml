@@ -181,7 +181,7 @@ concepts:
         wrong:
           - text: No, porque entre dos límites vale el menor
             note: No hay dos límites. Donde existe una señal, el general no se aplica.
-          - text: Sí, pero solo mientras sobrepaso a otro
+          - text: No, porque esa cifra es solo para sobrepasar
             note: El límite señalizado vale para circular, no para una maniobra en particular.
         explanation: Los 50 km/h son la regla para las vías urbanas sin señal. La autoridad puede subirlos donde la vía lo permite.
       - variation: 3
@@ -227,12 +227,12 @@ concepts:
       - variation: 3
         situation: true
         text: Con la calle despejada, cruzas a 36 km/h una Zona de Tránsito Calmado cuyas señales marcan 40. ¿Respetas el límite de esa zona?
-        answer: Sí, vale la cifra señalizada
+        answer: Sí, en cada zona vale la cifra señalizada
         wrong:
-          - text: No, de día la máxima baja a 30 km/h
+          - text: No, en esas zonas el tope es 30 km/h
+            note: La Zona 30 es la más conocida, pero también las hay de 40 y de 20.
+          - text: No, esa cifra vale solo de noche
             note: El límite de estas zonas no cambia con la hora.
-          - text: No, ahí se debe reducir a paso de peatón
-            note: No se exige tanto. Cada zona tiene una máxima, y la de esta es 40.
         explanation: No todas estas zonas son de 30 km/h. También las hay de 40 y de 20, y son sus señales las que lo dicen.
   - id: c6-velocidad-colegio
     title: Velocidad frente a un colegio
@@ -265,10 +265,10 @@ concepts:
       - variation: 3
         situation: true
         text: Vas a 50 km/h y llegas a un liceo justo a la salida de clases. Nadie va a cruzar, así que bajas a 27 km/h y pasas con atención. ¿Fue suficiente?
-        answer: Sí, quedé bajo el máximo
+        answer: Sí, quedé bajo la máxima de esa hora
         wrong:
-          - text: No, faltó reducir al menos 7 km/h más
-            note: Eso supone una máxima de 20 km/h, y la que rige ahí es de 30.
-          - text: No, debía detenerme ante la puerta
-            note: Te detienes si alguien va a cruzar, no por el hecho de pasar frente a un colegio.
+          - text: No, a esa hora la máxima es 20 km/h
+            note: La que rige ahí es de 30; para bajarla tendría que haber una señal.
+          - text: No, a esa hora se va a paso de peatón
+            note: No se exige tanto. Te detienes si alguien va a cruzar.
         explanation: A la salida de clases la máxima es 30 km/h, una velocidad que permite parar en pocos metros si alguien se cruza.

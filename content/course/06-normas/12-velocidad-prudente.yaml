@@ -37,7 +37,7 @@ pages:
 
       - En zonas muy pobladas.
       - Cerca de niñas y niños, sobre todo junto a plazas y juegos.
-      - Cerca de animales que andan por el camino.
+      - Cerca de animales que andan por el camino. No les toques la bocina.
       - Junto a un bus o a un furgón escolar que toma o deja pasajeros. Ante el furgón, detente si es necesario.
 
       ### Una curva, en tres tiempos
@@ -82,8 +82,8 @@ concepts:
         wrong:
           - text: Que queda al menos 10 km/h bajo el límite
             note: Un margen fijo puede ser insuficiente ante una curva ciega o con lluvia.
-          - text: Que es igual a la del resto de los vehículos
-            note: Los demás también pueden ir demasiado rápido para lo que se ve.
+          - text: Que permite ir a tres segundos del de adelante
+            note: Esa regla mide la separación, y puedes cumplirla yendo demasiado rápido para lo que ves.
         explanation: No es una cifra. Depende de que puedas dominar el auto y parar ante un imprevisto dentro de lo que ves.
       - variation: 2
         situation: true
@@ -96,13 +96,13 @@ concepts:
             note: No alcanzas, pero la cifra es exagerada para un pavimento bueno y seco.
         explanation: Tu detención es más larga que tu visibilidad. Vas dentro del límite, pero no a una velocidad prudente.
       - variation: 3
-        text: Carla va a 70 km/h donde la máxima es 100. Tras un recodo sin visibilidad hay un tractor detenido, y no alcanza a parar. ¿Cumplía las normas de velocidad?
-        answer: No, debía poder parar en lo que veía
+        text: Carla va a 70 km/h donde la máxima es 100. Tras un recodo sin visibilidad ni señales hay un tractor detenido, y no alcanza a parar. ¿Qué velocidad le exigía ahí la norma?
+        answer: Una que le permitiera parar en lo que veía
         wrong:
-          - text: Sí, porque iba 30 km/h por debajo de la máxima
-            note: Respetar el límite es una parte. La otra es adaptarse a la visibilidad.
-          - text: Sí, porque ese obstáculo era imprevisible
-            note: La velocidad prudente se mide justamente ante los imprevistos.
+          - text: Una que no superara la mitad de la máxima
+            note: No hay una fracción fija; la velocidad depende de cuánto camino se ve.
+          - text: Una que le permitiera doblar sin salir de su pista
+            note: No basta con dominar la curva; también debía poder detenerse ante un imprevisto.
         explanation: El límite es un techo y no una garantía. Donde se ve poco, la velocidad correcta puede ser muy inferior.
   - id: c6-adaptar-velocidad
     title: Velocidad según las condiciones
@@ -143,7 +143,7 @@ concepts:
   - id: c6-reduccion-obligatoria
     title: Cuándo es obligatorio reducir
     rule: Aunque vayas bajo el límite, debes reducir ante cimas, curvas, animales, niñas y niños, trabajos y vehículos que toman o dejan pasajeros.
-    source: pp. 96-97
+    source: pp. 87, 96-97
     page: reducir
     doublePoint: true
     questions:
@@ -172,11 +172,11 @@ concepts:
         text: En Chiloé pasas esta señal y, poco después, ves lo que anuncia avanzando por la berma. ¿Qué es obligatorio hacer?
         picture: sign-PO-5
         alt: Rombo amarillo con la silueta de una vaca
-        answer: Disminuir la velocidad desde ya
+        answer: Disminuir la velocidad, sin tocar la bocina
         wrong:
-          - text: Disminuir si pisa la calzada
-            note: Cuando el animal se cruce ya no tendrás tiempo. Se reduce al acercarse.
-          - text: Detenerme hasta que se aleje
+          - text: Disminuir la velocidad y avisar con la bocina
+            note: Al pasar animales no se toca la bocina, porque pueden espantarse.
+          - text: Detenerme hasta que se aleje del camino
             note: No se exige detenerse, salvo que haga falta para no atropellarlo.
         explanation: Un animal puede cambiar de rumbo sin aviso. Acercarse a uno que anda por el camino obliga a ir más lento.
   - id: c6-velocidad-en-curva
@@ -239,17 +239,17 @@ concepts:
         text: Tienes la preferencia en un cruce, pero una camioneta se acerca por el costado sin mostrar que vaya a frenar. ¿Qué velocidad es la adecuada?
         answer: Una que me permita cederle el paso
         wrong:
-          - text: La misma que traía, para evitar confundirla
+          - text: La misma que traía, para ser predecible
             note: Si no frena, te quedas sin margen para evitar el choque.
-          - text: La misma que traía, con un cambio de luces
-            note: El aviso no sirve si no te está mirando.
+          - text: La misma que traía, con el pie sobre el freno
+            note: Reaccionarías algo antes, pero a esa velocidad puede no alcanzarte para parar.
         explanation: En una situación riesgosa debes poder dar la preferencia aunque la norma no te lo exija.
       - variation: 3
         situation: true
         text: Avanzas por una calle estrecha, junto a una fila de furgones estacionados que tapan la vereda. No ves a nadie. ¿Con qué criterio eliges la velocidad?
         answer: Poder parar si alguien sale de entre ellos
         wrong:
-          - text: Ir a 50 km/h y reducir si noto movimiento
+          - text: Poder reducir en cuanto note algún movimiento
             note: Un peligro oculto no da indicios. Cuando lo notes, ya estará delante.
           - text: Guardar tres segundos con el auto de adelante
             note: Esa distancia no te protege de quien aparece por el costado.

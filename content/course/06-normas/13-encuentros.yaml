@@ -112,10 +112,10 @@ concepts:
         text: En un camino estrecho y con curvas del Cajón del Maipo aparece de pronto un camión, que viene por su lado. ¿Cómo reaccionas?
         answer: Reduzco con calma y me cargo a la derecha
         wrong:
-          - text: Freno a fondo y me detengo donde estoy
+          - text: Freno con energía y espero a que pase
             note: Un frenazo puede hacerte perder el control, y no abre espacio para pasar.
-          - text: Me cargo a la derecha, a igual velocidad
-            note: Con tan poco espacio lateral, también hay que ir más lento.
+          - text: Reduzco con calma y me guío por el eje
+            note: Junto al eje le quitas al camión el espacio que necesita.
         explanation: Casi siempre caben los dos. Lo que complica el cruce es el pánico, no el ancho del camino.
       - variation: 3
         situation: true
@@ -150,10 +150,10 @@ concepts:
         text: Un auto invade tu lado del camino y su propia pista queda vacía. ¿Por qué es mala idea esquivarlo por ahí?
         answer: Porque puede notar su error y volver a ella
         wrong:
-          - text: Porque el choque pasaría a ser culpa mía
-            note: Lo que está en juego no es la culpa, sino encontrarse de frente.
-          - text: Porque un giro a ese lado vuelca más fácil
-            note: El auto es igual de estable hacia ambos lados.
+          - text: Porque desde ahí ya no vería mi cambio de luces
+            note: Las luces se ven igual; el peligro es que los dos terminen en la misma pista.
+          - text: Porque lo indicado es esperarlo sin moverme
+            note: Si no reacciona, hay que moverse, pero hacia la derecha.
         explanation: Quien despierta o se da cuenta de que va mal vuelve por reflejo a su pista, y te encontraría ahí.
       - variation: 3
         situation: true
@@ -189,9 +189,9 @@ concepts:
         alt: Rombo naranja con una persona de pie que extiende un brazo con una paleta
         answer: Cuando me lo indique quien controla el paso
         wrong:
-          - text: De inmediato, porque el obstáculo es de los otros
+          - text: Primero, porque el obstáculo es del otro
             note: Esa regla general no se aplica donde alguien controla el tránsito.
-          - text: Cuando compruebe que no viene nadie
+          - text: Cuando pare y vea que no viene nadie
             note: Puede haber vehículos autorizados que aún no ves. Decide el banderero.
         explanation: La señal anuncia un banderero. Sus indicaciones reemplazan la regla de que espera quien tiene el obstáculo.
       - variation: 3

@@ -145,11 +145,11 @@ concepts:
       - variation: 2
         situation: true
         text: Acabas de señalizar para adelantar y ves por el espejo que la camioneta de atrás ya salió a la pista izquierda. ¿Qué corresponde?
-        answer: Esperar a que ella termine su maniobra
+        answer: Esperar en mi pista hasta que ella termine
         wrong:
-          - text: Salir yo primero, porque voy más adelante
-            note: La posición en la fila no cuenta cuando el otro ya empezó.
-          - text: Salir justo detrás de ella
+          - text: Salir yo primero, porque ya había avisado
+            note: Ni tu señal ni tu posición cuentan cuando el otro ya empezó.
+          - text: Salir tras ella, guardando la distancia
             note: La camioneta te taparía la vista, y el espacio puede no alcanzar para dos.
         explanation: No puedes iniciar un adelantamiento si quien te sigue ya comenzó el suyo. Después vuelves a evaluar desde cero.
       - variation: 3
@@ -195,9 +195,9 @@ concepts:
         text: Recién saliste a adelantar a un bus y asoma un auto de frente. Crees que alcanzas, pero no tienes certeza. ¿Qué haces?
         answer: Desisto y vuelvo detrás del bus
         wrong:
-          - text: Termino, porque arrepentirse es más peligroso
-            note: Al comienzo de la maniobra, volver atrás es fácil y es lo indicado.
-          - text: Sigo y hago un cambio de luces
+          - text: Termino pronto, sin pasar el límite
+            note: Sin certeza no se sigue. Al comienzo de la maniobra, volver atrás es fácil.
+          - text: Sigo, avisando con las luces
             note: Estarías apostando a que el otro frene por ti.
         explanation: Un adelantamiento se completa con certeza o se interrumpe. La duda ya es motivo suficiente.
   - id: c6-ser-adelantado
@@ -232,6 +232,6 @@ concepts:
         wrong:
           - text: Bien, porque sigue bajo el límite
             note: Aunque no exceda el límite, no debe acelerar mientras la adelantan.
-          - text: Mal, porque siempre se debe frenar
-            note: Frenar se pide cuando hay peligro. Lo normal es mantener la velocidad.
+          - text: Mal, porque su obligación era reducir
+            note: Reducir se pide cuando hay peligro. Lo normal es mantener la velocidad.
         explanation: Cada km/h que gana deja al otro más tiempo en la pista contraria. Podía acelerar después.

@@ -69,10 +69,10 @@ concepts:
         alt: Tu auto sigue a un camión por un camino sin línea central. Una cota marca 150 m entre tu auto y un puente
         answer: No, ya estoy demasiado cerca del puente
         wrong:
-          - text: Sí, si termino antes de entrar al puente
-            note: La prohibición incluye el tramo previo, no solo el puente.
-          - text: Sí, porque faltan más de 100 m
-            note: El tramo prohibido empieza 200 m antes.
+          - text: Sí, si termino antes del puente
+            note: La prohibición incluye los 200 m previos, no solo el puente.
+          - text: No, sin línea central no se permite
+            note: En un camino sin demarcar se puede adelantar; aquí lo impide el puente.
         explanation: Desde 200 m antes de un puente no se adelanta. Si la maniobra se alarga, ahí no habría hacia dónde escapar.
       - variation: 2
         situation: true
@@ -103,25 +103,25 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Pasaste esta señal en un camino de doble sentido y alcanzas a un tractor que va a 20 km/h. La recta está vacía. ¿Qué haces?
+        text: Pasaste esta señal en un camino de doble sentido, con la recta vacía. ¿A qué vehículos motorizados puedes pasar cruzando el eje?
         picture: sign-RPO-3
         alt: Señal redonda de borde rojo con dos autos lado a lado y una barra diagonal
-        answer: Sigo detrás hasta que termine la prohibición
+        answer: A ninguno, por lento que vaya
         wrong:
-          - text: Lo paso, porque la señal se refiere a los autos
-            note: Los autos del dibujo representan a cualquier vehículo.
-          - text: Lo paso, porque va a menos de 30 km/h
+          - text: A tractores y otras máquinas lentas
             note: No hay una excepción para los vehículos lentos.
+          - text: A motos y motonetas
+            note: Los autos del dibujo representan a cualquier vehículo.
         explanation: Es la señal No Adelantar. Mientras rija, no puedes cruzar el eje para pasar a nadie.
       - variation: 2
         situation: true
         text: Subes una cuesta por un camino sin líneas ni señales, detrás de un camión. Cerca de la cima, su conductor te hace señas para que pases. ¿Puedes adelantar?
         answer: No, ahí está prohibido de todos modos
         wrong:
-          - text: Sí, porque él ve más desde su cabina
-            note: Las señas de otro conductor no levantan una prohibición.
-          - text: No, porque sin líneas nunca se adelanta
-            note: En un camino sin demarcar sí se puede adelantar donde hay visibilidad.
+          - text: Sí, porque ninguna línea continua lo prohíbe
+            note: Cerca de una cima la prohibición rige sin demarcación, y unas señas no la levantan.
+          - text: No, salvo que él se cargue a la berma
+            note: Aunque te deje más espacio, sigues sin ver quién viene al otro lado.
         explanation: Al acercarte a una cima no ves quién sube por el otro lado. La prohibición no necesita señal ni línea continua.
       - variation: 3
         situation: true
@@ -187,8 +187,8 @@ concepts:
         wrong:
           - text: Sí, porque A va a virar a la izquierda
             note: Eso permite pasarlo por la derecha, pero solo si cabes dentro de la calzada.
-          - text: No, porque nunca se pasa por la derecha
-            note: Hay dos casos en que sí se puede. Aquí lo que falla es usar la berma.
+          - text: No, porque eso vale solo en la ciudad
+            note: A quien vira a la izquierda se le puede pasar también en un camino. Lo que falla es usar la berma.
         explanation: La berma no es parte de la calzada, aunque tenga pavimento. Si no cabes sin pisarla, espera a que A vire.
       - variation: 2
         situation: true
@@ -221,10 +221,10 @@ concepts:
         text: Esperas en una luz roja y una moto pasa despacio junto a tu auto, dentro de tu pista, hasta la línea de detención. ¿Está permitido?
         answer: Sí, porque los autos están detenidos
         wrong:
-          - text: No, ese permiso es solo para bicicletas
+          - text: No, porque debe usar otra pista
+            note: Con la fila detenida, puede sobrepasar dentro de la misma pista.
+          - text: No, eso es solo para bicicletas
             note: Vale también para motocicletas y motonetas.
-          - text: No, debe esperar su lugar en la fila
-            note: Con la fila detenida, la norma le permite avanzar hasta adelante.
         explanation: Motos y ciclos pueden avanzar junto a vehículos detenidos, a velocidad moderada, para llegar a la línea.
       - variation: 2
         situation: true

@@ -169,10 +169,10 @@ concepts:
         text: ¿Para qué se dejan giradas las ruedas delanteras al estacionar un auto en pendiente?
         answer: Para que la solera lo ataje si rueda
         wrong:
-          - text: Para que el freno de mano apriete con más fuerza
-            note: El freno de mano actúa igual con el volante en cualquier posición.
-          - text: Para salir después con menos maniobras
-            note: En bajada quedan apuntando a la cuneta, al revés de como vas a salir.
+          - text: Para que el volante quede trabado
+            note: El volante trabado no impide que el auto ruede.
+          - text: Para que el cambio enganchado no se suelte
+            note: El cambio actúa igual con el volante en cualquier posición.
         explanation: Es un seguro por si fallan el freno de mano y el cambio. El neumático topa con el borde antes de que el auto tome velocidad.
   - id: c6-estacionado-visible
     title: Hacerte ver al estar detenido
@@ -201,13 +201,13 @@ concepts:
         explanation: Se exigen de noche donde no hay alumbrado, y a cualquier hora cuando la visibilidad es deficiente.
       - variation: 3
         situation: true
-        text: A mediodía, una pana te deja en la calzada de un camino rural de doble sentido. Las luces de emergencia funcionan. ¿Hace falta además el triángulo?
-        answer: Sí, se usan las dos cosas
+        text: A mediodía, una pana te deja en la calzada de un camino rural recto, de doble sentido. ¿Con qué debes advertir a los demás?
+        answer: Con el triángulo y las luces de emergencia
         wrong:
-          - text: No, es solo para la noche
-            note: Se instala a cualquier hora.
-          - text: No, es para cuando fallan las luces
-            note: Es al revés. El triángulo va de todos modos, y las luces se suman si funcionan.
+          - text: Con el triángulo y las luces de estacionamiento
+            note: Esas son para la noche o la mala visibilidad. Una pana se avisa con las de emergencia.
+          - text: Con las luces de emergencia y el capó abierto
+            note: Ni las luces ni el capó reemplazan al triángulo, tampoco de día.
         explanation: El triángulo avisa antes de que los demás lleguen a tu auto. Las luces de emergencia lo complementan.
   - id: c6-chaleco-en-pana
     title: El chaleco de alta visibilidad
@@ -227,13 +227,13 @@ concepts:
         explanation: La norma pide un color preciso. El amarillo te hace visible de día, y las bandas, de noche.
       - variation: 2
         situation: true
-        text: En una mañana de sol pinchas un neumático en una avenida de Antofagasta y vas a bajar a mirarlo. ¿Tienes que ponerte el chaleco?
-        answer: Sí, siempre que baje en una emergencia
+        text: En una mañana de sol pinchas un neumático en una avenida de Antofagasta. ¿Desde qué momento te exige la norma usar el chaleco?
+        answer: Desde que bajo del auto, aunque sea solo a mirar
         wrong:
-          - text: No, se exige solo de noche o con niebla
+          - text: Desde que empiezo a trabajar en la rueda
+            note: Se exige antes, apenas desciendes del vehículo.
+          - text: Desde que oscurece o empeora la visibilidad
             note: La obligación no depende de la luz ni del clima.
-          - text: No, se exige fuera de las zonas urbanas
-            note: Rige también en la ciudad.
         explanation: Nadie espera encontrar a una persona de pie en la calzada. El chaleco se usa a toda hora y en cualquier vía.
       - variation: 3
         text: A Nicolás le regalan un chaleco amarillo con bandas reflectantes de 6 cm de ancho. ¿Le sirve para llevarlo en el auto?
