@@ -171,13 +171,13 @@ concepts:
         explanation: Al distraerte tardas más en recibir la información, y ese retraso se descuenta del tiempo que tenías para reaccionar.
       - variation: 2
         situation: true
-        text: Sales con mucha rabia de una reunión y tienes el auto afuera. ¿Qué es lo indicado?
-        answer: No conducir mientras te dure el enojo
+        text: Sales con mucha rabia de una reunión y tienes el auto afuera. ¿Cuándo estarás en condiciones de partir?
+        answer: Cuando hayas dejado de sentir el disgusto
         wrong:
-          - text: Conducir despacio y con mayor distancia
-            note: Ir más lento no te devuelve la atención, que sigue puesta en el problema.
-          - text: Conducir solo si conoces bien el trayecto
-            note: Los imprevistos también ocurren en calles conocidas, y los notarás tarde.
+          - text: Cuando guardes el celular y apagues la radio
+            note: Eso quita otras distracciones, pero tu atención sigue puesta en el problema.
+          - text: Cuando alguien te acompañe para ir conversándolo
+            note: Hablar del problema al volante mantiene tu cabeza fuera del tránsito.
         explanation: Un disgusto desvía tus pensamientos igual que un teléfono desvía tus ojos. Llevar las manos en el volante no basta si la cabeza está en otra parte.
       - variation: 3
         text: ¿Para quién es más riesgoso comer un sándwich mientras conduce?
@@ -206,11 +206,11 @@ concepts:
       - variation: 2
         situation: true
         text: Tienes 19 años y tu tía, de 42, conduce hace dos décadas. ¿En qué caso es probable que reacciones antes que ella?
-        answer: Solo ante una señal que ya sabes que va a aparecer
+        answer: Ante una señal que ya sabes de antemano que va a aparecer
         wrong:
-          - text: Ante un peatón que sale de sorpresa entre dos autos
+          - text: Ante un perro que se cruza, donde mandan los reflejos
             note: Un imprevisto exige interpretar y decidir, y ahí pesa más la experiencia.
-          - text: Ante varios peligros simultáneos en un cruce
+          - text: Ante un cruce con muchas cosas que captar a la vez
             note: Esa es una reacción compleja, en la que una persona experta es mucho más rápida.
         explanation: La ventaja de la juventud se limita a la reacción simple, que es responder a un estímulo esperado.
       - variation: 3
@@ -242,12 +242,12 @@ concepts:
       - variation: 2
         situation: true
         text: Vas con atraso a una entrevista de trabajo. ¿Qué efecto tiene el apuro sobre lo que percibes del camino?
-        answer: Pasas por alto indicios de peligro
+        answer: Descartas los indicios que estorban tu plan
         wrong:
-          - text: Captas más detalles, por ir más alerta
-            note: La tensión del apuro se concentra en llegar, no en observar mejor.
-          - text: Exageras los peligros que aparecen
-            note: Ocurre lo contrario, porque reconocerlos te obligaría a perder tiempo.
+          - text: Intentas atender a todo y te saturas de estímulos
+            note: El apuro cierra el filtro en vez de abrirlo; atiendes a menos cosas.
+          - text: Te alarmas por peligros que no existen
+            note: Ocurre lo contrario, porque reconocer un peligro te obligaría a perder tiempo.
         explanation: Tus necesidades guían lo que atiendes. Si lo urgente es llegar, la mente aparta todo aquello que te haría bajar la velocidad.
       - variation: 3
         text: No puedes atender a todos los estímulos del tránsito. ¿Qué determina cuáles selecciona tu cerebro?

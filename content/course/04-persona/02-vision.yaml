@@ -79,23 +79,23 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Miraste directo a los focos de un camión y sufres una ceguera temporal. ¿Cuál es tu distancia de visibilidad en ese momento?
+        text: De noche miras directo a los focos de un camión y te encandilas. ¿Cuál es tu distancia de visibilidad mientras dura el efecto?
         answer: 0 metros
         wrong:
+          - text: 10 metros
+            note: No conservas ni siquiera lo cercano, porque el efecto es una ceguera real.
           - text: 20 metros
-            note: Eso es lo máximo que ves al cruzarte con luces bajas, sin encandilarte.
-          - text: 70 metros
-            note: Hasta ahí ves la demarcación con luces bajas cuando nadie viene de frente.
-        explanation: Mientras dura la ceguera no ves nada del camino, y el auto sigue avanzando.
+            note: Eso es lo máximo que ves al cruzarte con luces bajas, sin mirar los focos.
+        explanation: Mirar directo a unos focos causa una ceguera temporal. Mientras dura no ves nada del camino, y el auto sigue avanzando.
       - variation: 2
         situation: true
-        text: Un mediodía de sol cruzas el túnel Lo Prado. ¿En qué momento puede fallarte la vista por unos instantes?
-        answer: Tanto al entrar como al salir
+        text: Un mediodía de sol sales del túnel Lo Prado y por un instante casi no ves. ¿A qué se debe?
+        answer: A que tus ojos siguen ajustados a la penumbra
         wrong:
-          - text: Al entrar, pero no al salir
-            note: Volver de golpe al sol también encandila.
-          - text: Al salir, pero no al entrar
-            note: Al pasar del sol a la penumbra, al principio se ve muy mal.
+          - text: A que todavía te dura la visión de túnel
+            note: Esa viene de la velocidad o del estrés y recorta los costados; no la causa un túnel.
+          - text: A que la luz te cae de golpe en la mácula ciega
+            note: La mácula ciega es un punto pequeño del ojo que no ve con ninguna luz.
         explanation: El ojo necesita tiempo para ajustarse a una nueva iluminación, sea más clara o más oscura que la anterior.
       - variation: 3
         text: De noche, ¿qué le pasa a tu visión si te cruzas con otro vehículo y evitas mirar sus focos?
@@ -134,12 +134,12 @@ concepts:
         explanation: En un cruce con luces bajas la visibilidad no supera los 15 o 20 m, aunque ambos lleven bien sus focos.
       - variation: 3
         situation: true
-        text: De noche, al cruzarte con otro auto, descubres a un peatón recién a unos 18 m. Ambos autos iban con luces bajas. ¿Qué puedes concluir?
-        answer: Que es el alcance normal de la vista en esa situación
+        text: De noche, al cruzarte con otro auto, descubres a un peatón recién a unos 18 m. Ambos autos llevaban luces bajas bien reguladas. ¿Qué puedes concluir?
+        answer: Que tu vista tuvo el alcance esperable en un cruce de vehículos
         wrong:
-          - text: Que tus focos están mal regulados y debes revisarlos
-            note: Con los focos en perfecto estado tampoco habrías visto mucho más lejos.
-          - text: Que tienes un problema de visión nocturna
+          - text: Que sufriste una ceguera temporal por mirar sus focos
+            note: Con una ceguera temporal no lo habrías visto, porque la visibilidad es de 0 m.
+          - text: Que tu visión nocturna es baja y debes consultar a un médico
             note: Una vista sana tiene ese mismo límite al cruzarse con otras luces.
         explanation: Ver hasta 15 o 20 m es todo lo que da el ojo en un cruce de vehículos. Por eso debes contar con obstáculos que aún no ves.
   - id: c4-vision-periferica
@@ -195,13 +195,13 @@ concepts:
             note: El rato al mismo ritmo no afina el cálculo, sino que lo adormece.
         explanation: Al acostumbrarte a una velocidad dejas de percibirla, y puedes llegar a la curva de salida mucho más rápido de lo que crees.
       - variation: 2
-        text: ¿En qué condiciones es más fácil ir rápido sin darse cuenta?
-        answer: En una carretera recta y con buen pavimento
+        text: ¿Por qué es fácil ir rápido sin darte cuenta en una carretera recta y con buen pavimento?
+        answer: Porque a tus sentidos les llegan muy pocos cambios
         wrong:
-          - text: En un camino de ripio con poco tránsito
-            note: El ruido y las vibraciones del ripio te recuerdan a cada momento la velocidad.
-          - text: En una cuesta con curvas seguidas
-            note: Las curvas y los cambios de paisaje entregan muchas señales de velocidad.
+          - text: Porque sin obstáculos tu campo visual se ensancha
+            note: Al ir rápido el campo visual se estrecha, aunque el camino esté despejado.
+          - text: Porque la perspectiva te hace ver más cerca el horizonte
+            note: La perspectiva lineal hace que el fondo parezca más lejano, y afecta el cálculo de distancias.
         explanation: Deduces la velocidad del ruido, las vibraciones y los cambios a la vista. Un camino liso y monótono te quita esas referencias.
       - variation: 3
         situation: true

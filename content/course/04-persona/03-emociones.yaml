@@ -11,7 +11,7 @@ pages:
       1. **Actitud.** No ven la conducción como algo peligroso.
       2. **Atribución.** Creen manejar mejor que el resto y culpan a los demás de los errores.
       3. **Poca experiencia.** Aún no saben dónde está su límite, y les cuesta más corregir un error.
-      4. **Exceso de control.** Confían demasiado en que dominarán el auto en un apuro.
+      4. **Nivel de control.** Confían demasiado en que dominarán el auto en un apuro.
       5. **Baja percepción del riesgo.** No reconocen como peligrosas conductas que sí lo son, como conducir tras beber.
 
       > Basta un poco más de velocidad para superar lo que tu cerebro alcanza a procesar.
@@ -83,22 +83,22 @@ concepts:
     questions:
       - variation: 1
         text: ¿Qué rasgo ayuda a explicar que las personas jóvenes participen en más siniestros?
-        answer: Perciben menos peligro del que hay
+        answer: Evalúan los peligros como menores de lo que son
         wrong:
-          - text: Conocen menos las normas del tránsito
-            note: El problema no es ignorarlas, sino la disposición a no obedecerlas.
-          - text: Dudan demasiado de su capacidad
+          - text: Aún no terminan de desarrollar su campo visual
+            note: A esa edad la vista ya maduró; lo que falla es la evaluación del riesgo.
+          - text: Desconfían de su capacidad para dominar el auto
             note: Lo habitual es lo contrario, que la sobrevaloren.
         explanation: Quien no ve una situación como peligrosa no toma precauciones, y acepta riesgos que otra persona evitaría.
       - variation: 2
         situation: true
         text: Tu primo de 19 años dice «sé que esa curva es peligrosa, pero si el auto se me va, yo lo saco». ¿Qué factor de riesgo muestra?
-        answer: Confía en exceso en su nivel de control
+        answer: Un nivel de control sobrevalorado
         wrong:
-          - text: No percibe que la curva es peligrosa
+          - text: Una actitud que niega que conducir sea peligroso
             note: Sí reconoce el peligro; lo que falla es su idea de que podrá dominarlo.
-          - text: Atribuye sus errores a los demás
-            note: En su frase no culpa a nadie.
+          - text: Una atribución equivocada de los errores
+            note: Ese factor consiste en culpar a los demás, y en su frase no culpa a nadie.
         explanation: Creer que dominarás el vehículo en una emergencia te lleva a aceptar riesgos incluso cuando los ves.
       - variation: 3
         situation: true
@@ -139,12 +139,12 @@ concepts:
       - variation: 3
         situation: true
         text: Un colectivo te encierra y sientes que te sube la rabia. Además de empujarte a actuar por impulso, ¿qué efecto tiene perder el autocontrol?
-        answer: Te hace percibir y juzgar mal la situación
+        answer: Deforma lo que percibes de la situación
         wrong:
-          - text: Te vuelve más lento de movimientos
-            note: Los movimientos lentos son propios del sueño y la fatiga.
-          - text: Te hace más sensible a las luces
-            note: El encandilamiento aumenta con el sueño o con ciertas drogas, no con el enojo.
+          - text: Te agudiza los sentidos, pero te agota antes
+            note: La rabia da sensación de alerta, pero empeora la percepción.
+          - text: Te hace ver la escena como un espectador
+            note: Esa pasividad es una reacción al estrés excesivo, no a la agresividad.
         explanation: La agresividad deforma tu lectura de lo que ocurre. Por eso hay que dominarla incluso cuando el error fue del otro.
   - id: c4-presion-grupo
     title: La presión del grupo
@@ -153,23 +153,24 @@ concepts:
     page: grupo
     questions:
       - variation: 1
-        text: ¿Qué efecto tiene la presión del grupo sobre quien conduce?
-        answer: Bueno o malo, según los valores de quienes van en el auto
+        situation: true
+        text: Viajas con tres amigos a Pichilemu. ¿Cuál de estas situaciones es un caso de presión del grupo?
+        answer: Vas más lento porque a ellos les importa la prudencia
         wrong:
-          - text: Malo, sean cuales sean los valores del grupo
-            note: Un grupo que valora la seguridad empuja a conducir mejor.
-          - text: Malo en jóvenes y nulo en personas con experiencia
-            note: La opinión ajena influye a cualquier edad, y puede hacerlo para bien.
-        explanation: La presión te lleva a hacer lo que el grupo desea. Si lo que desea es llegar a salvo, juega a tu favor.
+          - text: Te distraes porque ellos conversan y se ríen muy fuerte
+            note: Eso es una distracción; no estás haciendo lo que el grupo desea.
+          - text: Te da sueño porque ellos se duermen y nadie te habla
+            note: Eso es efecto de la monotonía; nadie te lleva a actuar de cierta manera.
+        explanation: La presión del grupo te lleva a hacer lo que los demás desean, y también puede ser positiva. Si ellos valoran la seguridad, juega a tu favor.
       - variation: 2
         situation: true
-        text: Llevas a tres compañeros a la playa. Nadie comenta nada, pero notas que vas más rápido que cuando viajas sin compañía. ¿Puede ser presión del grupo?
-        answer: Sí, su sola presencia puede influirte
+        text: Llevas a tres compañeros a la playa. Ninguno ha bebido ni comenta cómo manejas, pero vas más rápido que cuando viajas sin compañía. ¿Cuenta eso como presión del grupo?
+        answer: Sí, su sola presencia basta para ejercerla
         wrong:
-          - text: No, haría falta que te pidieran acelerar
+          - text: No, si nadie te lo pide es impulsividad tuya
             note: El deseo de impresionar o el temor a las bromas actúan sin que nadie hable.
-          - text: Sí, pero solo si ellos han bebido alcohol
-            note: El alcohol vuelve más ruidosa la presión, pero no es necesario para que exista.
+          - text: No, si nadie te lo pide es percepción selectiva
+            note: Esa filtra lo que notas del camino; no explica que manejes distinto con compañía.
         explanation: En compañía hacemos cosas que no haríamos a solas. Manejar distinto cuando llevas gente es la señal para revisar tus motivos.
       - variation: 3
         situation: true
@@ -190,12 +191,12 @@ concepts:
       - variation: 1
         situation: true
         text: Una colega lleva tres topones en un año y para cada uno tiene un pretexto. ¿Qué consecuencia trae esa actitud para su conducción?
-        answer: Su experiencia no le enseña nada
+        answer: Los años al volante no la harán conducir mejor
         wrong:
-          - text: Se vuelve cada vez más insegura al volante
+          - text: Tapará su timidez con maniobras osadas
+            note: Eso es la formación de reacción, que nace del miedo al ridículo.
+          - text: Perderá confianza y dudará en cada maniobra
             note: Los pretextos protegen su confianza; lo que impiden es que cambie.
-          - text: Su tiempo de reacción se va alargando
-            note: Eso lo causan el sueño, el alcohol o la edad, no las excusas.
         explanation: Si la culpa es de otros, no hay nada que corregir, y los mismos errores se repiten.
       - variation: 2
         situation: true
@@ -244,12 +245,12 @@ concepts:
       - variation: 3
         situation: true
         text: Para cumplir sus horarios, un repartidor se acostumbró a no pensar en el peligro de adelantar con poco espacio. ¿Qué le ocurrirá con el tiempo?
-        answer: Notará menos el peligro y arriesgará más
+        answer: Tendrá cada vez menos conciencia del riesgo
         wrong:
-          - text: Acumulará un miedo que lo hará dudar al adelantar
+          - text: Acumulará tensión hasta reaccionar con pánico
             note: La represión frecuente apaga la conciencia del riesgo en vez de agrandarla.
-          - text: Calculará mejor el espacio, por la práctica
-            note: No se aprende a medir un peligro que uno se niega a mirar.
+          - text: Verá el riesgo igual, pero tardará más en reaccionar
+            note: Lo que se deteriora es justamente su capacidad de ver el riesgo.
         explanation: Reprimir a menudo reduce la conciencia del riesgo y aumenta la tendencia a correrlo, con lo que sube mucho la probabilidad de un siniestro.
   - id: c4-formacion-reaccion
     title: Formación de reacción
@@ -303,11 +304,11 @@ concepts:
         explanation: Defender tu derecho a toda costa es una manera de validarte. La preferencia no evita el choque.
       - variation: 2
         text: ¿Cómo tiende a interpretar las maniobras de los demás una persona que busca validarse al volante?
-        answer: Como desafíos o provocaciones
+        answer: Como desafíos a los que debe responder
         wrong:
-          - text: Como ejemplos que imitar
+          - text: Como ejemplos que debe imitar para encajar
             note: Se siente superior al resto, así que no busca modelos.
-          - text: Como peligros que evitar
+          - text: Como amenazas de las que debe alejarse
             note: En vez de apartarse, tiende a responderles.
         explanation: Quien se cree mejor o con más derechos se toma como algo personal lo que hacen los otros, y al responder aumenta el riesgo.
       - variation: 3

@@ -127,13 +127,13 @@ concepts:
         explanation: Con unos tragos la visión directa puede seguir bien mientras la periférica disminuye, y descubres tarde lo que viene por el costado.
       - variation: 3
         situation: true
-        text: En un asado, tu cuñado bebió y, para probar que puede manejar, camina por una línea sin tambalearse. ¿Qué demuestra con eso?
-        answer: Solo que sus movimientos aún no fallan a simple vista
+        text: En un asado, tu cuñado bebió y, para probar que puede manejar, camina por una línea sin tambalearse. ¿Por qué no sirve esa prueba?
+        answer: Porque el juicio falla antes que los movimientos
         wrong:
-          - text: Que su tiempo de reacción todavía es normal
-            note: La reacción se alarga antes de que falle el equilibrio.
-          - text: Que aún no alcanza el estado de ebriedad
-            note: La tasa se conoce con un examen de sangre o de aliento, no caminando.
+          - text: Porque el equilibrio falla primero, pero vuelve pronto
+            note: Lo primero que falla es la mente; la parte motriz se afecta después.
+          - text: Porque el alcohol tarda una hora en llegar a la sangre
+            note: Llega en unos 5 minutos; lo que tarda una hora es la tasa máxima.
         explanation: La atención, la reacción y el juicio se deterioran antes que la parte motriz, así que se puede caminar derecho y conducir mal.
   - id: c4-factores-alcoholemia
     title: De qué depende la alcoholemia
@@ -201,12 +201,12 @@ concepts:
         explanation: En promedio, el máximo llega una hora después de beber. Salir de inmediato no te libra del efecto, sino que lo traslada al camino.
       - variation: 3
         situation: true
-        text: Una amiga se toma un pisco sour y parte enseguida. Dice que vive a 15 minutos y que el alcohol no alcanzará a llegarle a la sangre. ¿Qué pasará en el trayecto?
-        answer: Ya tendrá alcohol en la sangre, y su tasa irá subiendo
+        text: Una amiga se toma un pisco sour de un trago y parte enseguida. Diez minutos después va manejando. ¿Cómo está su tasa de alcohol?
+        answer: Ya es detectable, y seguirá subiendo
         wrong:
-          - text: Ya habrá pasado su máximo, y su tasa irá bajando
+          - text: Ya llegó a su máximo, y tardará horas en bajar
             note: El máximo llega cerca de una hora después de beber.
-          - text: Aún no tendrá alcohol en la sangre al llegar a casa
+          - text: Aún está en cero, pero subirá de golpe
             note: Bastan 5 minutos para que el alcohol se detecte en la sangre.
         explanation: El alcohol pasa a la sangre en unos 5 minutos y sigue aumentando durante cerca de una hora.
   - id: c4-eliminacion-alcohol
@@ -218,13 +218,13 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Tres amigos de igual contextura tienen la misma tasa de alcohol. Uno sale a trotar, otro duerme y el tercero ve televisión. ¿Quién tendrá menos alcohol una hora después?
-        answer: Los tres tendrán más o menos lo mismo
+        text: Bebiste en un almuerzo. Horas después tomas un café cargado y sales a trotar. ¿Cómo cambia el ritmo al que baja tu tasa de alcohol?
+        answer: Sigue igual que si no hicieras nada
         wrong:
-          - text: El que trotó, porque lo transpira
-            note: El ejercicio no acelera la metabolización del alcohol.
-          - text: El que durmió, porque se recupera
-            note: Durmiendo, el alcohol se elimina al mismo ritmo que despierto.
+          - text: Se acelera un poco, aunque no basta para manejar
+            note: Ni el café ni el ejercicio lo aceleran, ni siquiera un poco.
+          - text: Se hace más lento, porque te deshidratas
+            note: El ritmo es constante; estos remedios caseros no lo cambian.
         explanation: El cuerpo metaboliza el alcohol a un ritmo constante. Lo único que baja la tasa es el paso del tiempo.
       - variation: 2
         situation: true

@@ -179,13 +179,13 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Tras un choque con personas gravemente heridas, un conductor se niega sin motivo a la prueba respiratoria y al examen de sangre. ¿Qué arriesga por negarse?
-        answer: Multa, suspensión de la licencia y cárcel
+        text: Tras un choque que deja a una persona con lesiones gravísimas, un conductor se niega sin motivo a los exámenes de alcohol. Además de una multa y de quedarse sin licencia, ¿qué arriesga?
+        answer: Cárcel, aunque no se pruebe que había bebido
         wrong:
-          - text: Multa y suspensión de la licencia, sin cárcel
-            note: Cuando hay un siniestro así, la negativa también se castiga con cárcel.
-          - text: Nada, mientras no se pruebe que había bebido
+          - text: Cárcel, solo si otra prueba demuestra que bebió
             note: La negativa se sanciona por sí misma, sin necesidad de probar el consumo.
+          - text: Un tratamiento obligatorio, en lugar de cárcel
+            note: Cuando hay un siniestro así, la negativa se castiga con cárcel.
         explanation: La ley castiga la negativa para que nadie pueda librarse ocultando su tasa de alcohol.
       - variation: 2
         situation: true

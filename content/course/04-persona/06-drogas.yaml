@@ -72,23 +72,23 @@ concepts:
         explanation: Sean depresoras o estimulantes, todas actúan sobre el cerebro y alteran la percepción del entorno y la concentración.
       - variation: 2
         situation: true
-        text: Una amiga consumió una droga en una fiesta y te pregunta cuánto debe esperar para manejar con seguridad esa noche. ¿Qué le respondes?
-        answer: Que ninguna espera se lo garantiza
+        text: Una amiga consumió una droga en una fiesta y piensa manejar esa noche, cuando se le pase. ¿Qué falla en su plan?
+        answer: Que el fin del efecto no le garantiza nada
         wrong:
-          - text: Que espere hasta no sentir ningún efecto
-            note: Dejar de sentirlo no significa que sus capacidades se hayan recuperado.
-          - text: Que espere al menos cuatro horas
-            note: No hay un plazo fijo, porque el efecto depende de la droga, la dosis y la persona.
+          - text: Que debe sumar dos horas de margen tras el efecto
+            note: No hay un plazo seguro, porque el efecto depende de la droga, la dosis y la persona.
+          - text: Que antes debe comer y dormir media hora
+            note: Una siesta corta sirve contra el sueño común, pero no anula lo que hace una droga.
         explanation: Todo consumo implica un riesgo, incluso cuando el efecto parece haber pasado. Debe volver de otra manera.
       - variation: 3
         situation: true
-        text: Un conocido sostiene que las drogas que adormecen empeoran la atención al volante, pero que las estimulantes la mejoran. ¿Qué hay de cierto?
-        answer: Las de ambos tipos la empeoran
+        text: Un conocido sabe que la marihuana es depresora y la cocaína, estimulante. Te pregunta qué le hacen a la concentración. ¿Qué le respondes?
+        answer: La primera la reduce, y la segunda también la reduce
         wrong:
-          - text: Es cierto mientras dura el efecto
-            note: Durante el efecto la persona se siente alerta, pero se distrae con más facilidad.
-          - text: Es cierto si la dosis es pequeña
-            note: No hay una dosis de droga que mejore la conducción.
+          - text: La primera la reduce, y la segunda la vuelve excesiva
+            note: Con cocaína la persona se siente alerta, pero se distrae con más facilidad.
+          - text: La primera la fija en el camino, y la segunda la dispersa
+            note: Con marihuana también cuesta mantener la concentración.
         explanation: Sentirse despierto no es lo mismo que estar atento. Las drogas estimulantes también dificultan la concentración.
   - id: c4-marihuana
     title: Marihuana
@@ -143,22 +143,22 @@ concepts:
       - variation: 2
         situation: true
         text: Un conductor consume cocaína para aguantar un viaje nocturno a Antofagasta y siente que maneja mejor que nunca. ¿Qué ocurre en realidad?
-        answer: Maneja peor y se distrae más
+        answer: Se concentra menos, aunque se sienta más despierto
         wrong:
-          - text: Percibe mejor el entorno, pero se vuelve agresivo
-            note: La agresividad es real, pero la percepción también se altera.
-          - text: Maneja mejor hasta que se le pasa el efecto
-            note: El peligro empieza con el efecto, no cuando termina.
+          - text: Se concentra mejor, pero se vuelve más agresivo
+            note: La agresividad es real, pero la concentración disminuye.
+          - text: Percibe bien el entorno, pero actúa por impulso
+            note: La impulsividad es real, pero la percepción también se altera.
         explanation: La sensación de dominio es parte del efecto de la droga. Sus capacidades bajan mientras su confianza sube.
       - variation: 3
-        text: El consumo de pasta base pasa por euforia, disforia, consumo sin pausa y psicosis. ¿Desde qué etapa es alto el riesgo de conducir?
-        answer: Desde la euforia
+        text: El consumo de pasta base pasa por cuatro etapas. ¿Qué hace peligrosa al volante la primera de ellas?
+        answer: Una falsa sensación de capacidad
         wrong:
-          - text: Desde la disforia
-            note: Antes de la angustia ya hay desinhibición y una falsa sensación de capacidad.
-          - text: Desde la psicosis
-            note: No hace falta llegar a las alucinaciones para conducir muy mal.
-        explanation: El riesgo es alto en las cuatro etapas. En la primera, la persona se siente más capaz justo cuando lo es menos.
+          - text: Una fuerte sensación de angustia
+            note: La angustia es propia de la segunda etapa, la disforia.
+          - text: Una pérdida del contacto con la realidad
+            note: Eso ocurre en la última etapa, la de psicosis y alucinaciones.
+        explanation: El riesgo es alto en las cuatro etapas. En la primera, la euforia, la persona se siente más capaz justo cuando lo es menos.
   - id: c4-extasis
     title: Éxtasis
     rule: El éxtasis provoca encandilamiento, ilusiones ópticas y visión borrosa, y deja agotamiento cuando pasa su efecto.
@@ -187,10 +187,10 @@ concepts:
       - variation: 3
         situation: true
         text: Un amigo tomó éxtasis anoche. Hoy ya no siente el efecto y quiere manejar de vuelta desde Viña del Mar. ¿Qué es esperable en ese momento?
-        answer: Agotamiento físico y mental
+        answer: Un período de agotamiento físico y mental
         wrong:
-          - text: Cansancio físico, con la mente despejada
-            note: El agotamiento alcanza también a la mente.
-          - text: Un exceso de energía
-            note: La activación es propia del efecto, no de lo que viene después.
+          - text: El comienzo de las ilusiones ópticas
+            note: Los destellos y la visión borrosa son parte del efecto, no de lo que viene después.
+          - text: Un rebote de euforia y ganas de competir
+            note: La activación es propia del efecto; al terminar llega lo contrario.
         explanation: Al desaparecer los síntomas del éxtasis llega un período de agotamiento, que tampoco permite conducir con seguridad.

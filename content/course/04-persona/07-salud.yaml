@@ -151,13 +151,13 @@ concepts:
     page: estres
     questions:
       - variation: 1
-        text: ¿Cómo se relaciona el estrés con el rendimiento de una persona?
-        answer: Un poco puede mejorarlo, y mucho lo empeora
+        text: ¿Qué efecto puede tener un grado moderado de estrés en una persona que enfrenta una tarea exigente?
+        answer: Ayudarla a rendir mejor que de costumbre
         wrong:
-          - text: Lo empeora en cualquier grado, aun si es leve
-            note: Cierto grado de estrés ayuda a enfrentar situaciones exigentes.
-          - text: Lo empeora solo cuando dura varias semanas
-            note: Un episodio intenso basta para causar pánico o bloqueo.
+          - text: Aferrarla a una sola forma de actuar
+            note: Esa rigidez aparece cuando el estrés es demasiado alto.
+          - text: Llevarla a darse por vencida antes
+            note: Rendirse es una reacción al estrés excesivo, no al moderado.
         explanation: El estrés es un mecanismo de defensa que prepara para un esfuerzo. El problema aparece cuando es excesivo o se prolonga.
       - variation: 2
         situation: true
@@ -196,21 +196,21 @@ concepts:
         explanation: La somnolencia que causan algunos de estos remedios equivale a conducir bajo la influencia del alcohol.
       - variation: 2
         situation: true
-        text: Manejas a diario y la alergia de primavera te tiene mal. ¿Qué es lo indicado respecto de los antihistamínicos?
-        answer: Pedir que te receten uno que no cause somnolencia
+        text: Manejas a diario y vas al médico porque la alergia de primavera te tiene mal. ¿Qué debes saber de los antihistamínicos?
+        answer: Que solo algunos de ellos dan sueño
         wrong:
-          - text: Evitarlos todos mientras tengas que conducir
-            note: Hay algunos que no dan sueño, y la alergia sin tratar también es un riesgo.
-          - text: Tomar media dosis los días en que manejas
-            note: Cambiar la dosis por tu cuenta no asegura que desaparezca el sueño.
+          - text: Que todos dan sueño, en mayor o menor grado
+            note: Hoy existen antihistamínicos que no producen somnolencia.
+          - text: Que no dan sueño si respetas la dosis
+            note: Algunos causan somnolencia con la dosis normal.
         explanation: No todos los antihistamínicos son iguales. Un médico puede indicarte uno más seguro para conducir.
       - variation: 3
         situation: true
         text: Tomas un antihistamínico que no te da sueño. Hoy debes manejar y piensas agregar por tu cuenta un jarabe para la tos. ¿Hay riesgo en esa mezcla?
-        answer: Sí, y debes evitar la mezcla
+        answer: Sí, aunque tomes cada uno en su dosis normal
         wrong:
-          - text: Solo si además bebes alcohol
+          - text: Sí, pero se evita tomándolos con una hora de diferencia
+            note: Una hora después el primero sigue actuando, así que igual se mezclan.
+          - text: No, el riesgo está en mezclarlo con alcohol
             note: El alcohol no es el único problema; otro medicamento también puede sumar efectos.
-          - text: No, si respetas las dos dosis
-            note: Dos remedios en su dosis normal pueden causar juntos lo que no causan por separado.
         explanation: Un antihistamínico combinado con otros medicamentos, o con alcohol, puede producir efectos inesperados. Consulta antes a un profesional.

@@ -135,12 +135,12 @@ concepts:
       - variation: 2
         situation: true
         text: Tras horas de viaje bostezas, tienes la boca seca y empiezas a sentir frío. ¿Qué haces mientras buscas dónde parar?
-        answer: Dejas entrar aire fresco
+        answer: Abres un poco la ventana, aunque te dé más frío
         wrong:
-          - text: Subes un poco la calefacción
+          - text: Templas el auto, para que no se te entuman las manos
             note: Es lo que pide el cuerpo, pero el calor aumenta la somnolencia.
-          - text: Te abrigas y cierras la ventilación
-            note: El encierro y el calor te adormecen todavía más.
+          - text: Recirculas el aire, para mantener la temperatura
+            note: Sin aire fresco, el encierro te adormece todavía más.
         explanation: Ese frío es un síntoma del cansancio. El aire fresco te ayuda a llegar sin dormirte hasta un lugar donde descansar.
       - variation: 3
         situation: true
@@ -171,11 +171,11 @@ concepts:
       - variation: 2
         situation: true
         text: Llevas cuatro noches durmiendo una hora y media menos de lo que necesitas. ¿Qué puedes esperar al conducir hoy?
-        answer: Mucha somnolencia, porque la falta se acumula
+        answer: Mucha somnolencia, incluso a plena luz del día
         wrong:
-          - text: Poca somnolencia, porque el cuerpo ya se adaptó
-            note: El cuerpo no se acostumbra a dormir menos, sino que suma la deuda.
-          - text: Somnolencia solo si manejas de noche
+          - text: Algo de somnolencia, igual que tras la primera noche
+            note: La falta de sueño se acumula, y cada día pesa más.
+          - text: Mucha somnolencia, pero recién al anochecer
             note: La falta de sueño también se cobra de día.
         explanation: Perder una o dos horas por noche parece poco, pero en pocos días produce una gran somnolencia.
       - variation: 3
@@ -215,12 +215,12 @@ concepts:
       - variation: 3
         situation: true
         text: Una amiga planea manejar toda la noche hasta Puerto Montt con un termo de café. ¿Qué efecto real tendrá el café sobre su sueño?
-        answer: Solo lo postergará por un rato
+        answer: Lo postergará por un rato, sin llegar a quitárselo
         wrong:
-          - text: Ninguno, ni siquiera al principio
+          - text: Ninguno, ni siquiera en los primeros minutos
             note: Sí despeja en el momento, y por eso da una confianza engañosa.
-          - text: El mismo que una siesta corta
-            note: La siesta repara; el café deja intacta la necesidad de dormir.
+          - text: Lo controlará, si toma una taza en cada pausa
+            note: Repetir la dosis no reemplaza el descanso; la necesidad de dormir sigue creciendo.
         explanation: Un estimulante puede servir en lo inmediato, pero no reemplaza el descanso y deja expuesta a un rebote en plena ruta.
   - id: c4-senales-fatiga
     title: Señales de fatiga
@@ -230,12 +230,12 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Tras tres horas al volante, tu mamá empieza a silbar, a rascarse y a cambiar de postura a cada rato. ¿Qué indica eso?
-        answer: Que le está llegando la fatiga
+        text: En un viaje al sur, tu mamá va manejando y empieza a silbar, a rascarse y a acomodarse a cada rato. ¿Qué indica eso?
+        answer: Que está fatigada, aunque parezca animada
         wrong:
-          - text: Que sigue activa y despejada
-            note: Parece animada, pero esos gestos son indicadores típicos de fatiga.
-          - text: Que tiene un exceso de estrés
+          - text: Que está aburrida, aunque sigue bien despejada
+            note: Parece simple aburrimiento, pero esos gestos son indicadores típicos de fatiga.
+          - text: Que está estresada, aunque lo disimule
             note: El estrés excesivo se muestra como rigidez, pasividad o pánico.
         explanation: Acomodarse, estirarse, rascarse, cantar o silbar son movimientos que delatan la fatiga. Es hora de una pausa.
       - variation: 2
