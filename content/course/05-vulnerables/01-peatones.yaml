@@ -139,12 +139,12 @@ concepts:
       - variation: 3
         situation: true
         text: En la Ruta 5 ves a un hombre parado en la berma, a pocos metros de una pasarela. ¿Con qué debes contar?
-        answer: Con que podría cruzar por la calzada
+        answer: Con que ignore la pasarela, aunque sea una infracción
         wrong:
-          - text: Con que subirá a la pasarela, como exige la ley
-            note: No usar la pasarela es una de las faltas más comunes de los peatones.
-          - text: Con que esperará a que pases antes de moverse
-            note: No sabes si te vio ni si calculó bien tu velocidad.
+          - text: Con que cruce por abajo, porque tiene la preferencia
+            note: No tiene preferencia; cruzar sin usar la pasarela es una falta, aunque frecuente.
+          - text: Con que cruce por arriba al ver que vienes cerca
+            note: No sabes si te vio, y no usar la pasarela es una de las faltas más comunes.
         explanation: Los peatones suelen cruzar por donde no deben y bajar de sorpresa a la calzada. A quien conduce le toca anticipar esa infracción.
   - id: c5-cebra-tapada
     title: Un vehículo ante el paso de cebra
@@ -157,12 +157,12 @@ concepts:
         text: El camión está detenido y tu pista se ve despejada. ¿Cómo sigues?
         picture: c5-cebra-camion
         alt: Calle de dos pistas en un sentido. Un camión está en la derecha, justo antes de un paso de cebra, y tú vienes por la izquierda
-        answer: Despacio, para poder detenerte antes del paso
+        answer: Mucho más lento, aunque no veas a nadie en el paso
         wrong:
-          - text: Apegado a la izquierda, para dejar más espacio
-            note: Alguien que cruza va a recorrer toda tu pista, así que correrte no lo evita.
-          - text: Con un toque de bocina, para avisar con seguridad
-            note: Avisar no te permite detenerte, y en el paso de cebra quien debe parar eres tú.
+          - text: Cargado a la izquierda, para ver antes a quien cruce
+            note: Correrte apenas mejora tu vista, y llegas al paso igual de rápido.
+          - text: Con la vista en el paso, para frenar si alguien aparece
+            note: Si empiezas a frenar cuando aparece, ya no alcanzas a detenerte.
         explanation: El camión puede estar cediendo el paso a alguien que tú todavía no ves. Debes llegar al paso en condiciones de detenerte.
       - variation: 2
         situation: true
@@ -176,12 +176,12 @@ concepts:
         explanation: Un vehículo detenido en ese punto es el aviso de un peatón oculto. Si te equivocas, pierdes unos segundos; si lo ignoras, puedes atropellarlo.
       - variation: 3
         text: Un furgón para ante un paso de cebra. Por la otra pista, Camila sigue a 45 km/h, muy atenta, porque no ve a nadie cruzando. ¿Actúa bien?
-        answer: No, tenía que ir lo bastante lento para poder parar
+        answer: No, tenía que ir lo bastante lento para detenerse antes del paso
         wrong:
-          - text: Sí, debe frenar solo cuando vea a un peatón
-            note: Cuando lo vea asomar tras el furgón, ya no alcanzará a detenerse.
-          - text: No, tenía que cambiarse a la pista del furgón
-            note: Puede seguir en su pista; lo que debe cambiar es su velocidad.
+          - text: Sí, porque respeta el límite urbano y va lista para frenar
+            note: Cuando vea asomar a alguien tras el furgón, ya no alcanzará a detenerse.
+          - text: No, tenía que dejar un metro y medio de separación
+            note: Quien cruza recorrerá toda su pista; lo que debe cambiar es su velocidad.
         explanation: La atención no sirve para ver a través de un furgón. Con la vista tapada, no ver a nadie no prueba que el paso esté libre.
   - id: c5-bus-y-estacionados
     title: Buses y autos estacionados
@@ -203,22 +203,22 @@ concepts:
         explanation: Quienes se bajan cruzan por ambos extremos del bus, y quien lo va a perder corre hacia él sin mirar. Por eso se pasa despacio.
       - variation: 2
         situation: true
-        text: Una micro deja pasajeros en la pista derecha y tú vienes por la izquierda, que está libre. ¿Qué te corresponde hacer?
-        answer: Pasar a su lado a menor velocidad
+        text: Una micro deja pasajeros en un paradero a mitad de cuadra y tú vienes por la pista izquierda, que está libre. ¿Puedes pasar a su lado?
+        answer: Sí, pero a menor velocidad que la que traías
         wrong:
-          - text: Detenerte hasta que cierre las puertas
+          - text: No, debes esperar a que cierre las puertas
             note: No se exige parar; debes pasar a una velocidad que te permita hacerlo si aparece alguien.
-          - text: Pasarla pronto, antes de que parta
-            note: Mientras bajan pasajeros es justo cuando alguien puede salir a la calzada.
+          - text: Sí, a tu ritmo, si dejas un metro y medio
+            note: La distancia lateral no basta si alguien sale a cruzar por delante de la micro.
         explanation: La micro tapa a quienes van a cruzar. A baja velocidad alcanzas a detenerte si uno aparece.
       - variation: 3
         situation: true
         text: Avanzas junto a una fila de autos estacionados y ves asomar a un hombre entre dos de ellos. ¿Qué es lo más probable?
-        answer: Que él todavía no se haya dado cuenta de que vienes
+        answer: Que todavía no se haya dado cuenta de que vienes
         wrong:
-          - text: Que se haya asomado para esperar a que pases
-            note: No puedes contar con eso; los autos también le tapan la calle a él.
-          - text: Que ya te haya oído, aunque no te vea
+          - text: Que te haya visto y crea que tiene la preferencia
+            note: Lo probable es que no te haya visto, porque los autos también le tapan la calle a él.
+          - text: Que te haya oído y apure el paso para ganarte
             note: Con el ruido de la calle o con audífonos, tu auto pasa inadvertido.
         explanation: Los vehículos estacionados bloquean la vista en ambos sentidos. Actúa como si fuera a seguir caminando.
   - id: c5-zonas-con-peatones
@@ -254,12 +254,12 @@ concepts:
       - variation: 3
         situation: true
         text: A la salida de una fonda, un hombre que se tambalea amaga con cruzar a mitad de cuadra. La preferencia es tuya. ¿Qué haces?
-        answer: Frenas y le cedes el paso de todos modos
+        answer: Aminoras y le das el paso, aunque no le toque
         wrong:
-          - text: Le haces un cambio de luces para que espere
+          - text: Aminoras y le indicas con las luces que espere
             note: Una persona ebria puede no entender el aviso o reaccionar al revés.
-          - text: Lo rodeas con cuidado, dejando más espacio
-            note: No puedes prever hacia dónde dará el siguiente paso.
+          - text: Aminoras y pasas tú primero, para no confundirlo
+            note: No puedes prever cuándo dará el siguiente paso ni hacia dónde.
         explanation: Sus movimientos son impredecibles. Vale más regalarle la preferencia que arriesgar un atropello.
   - id: c5-caminar-sin-vereda
     title: Caminar donde no hay vereda
@@ -307,12 +307,12 @@ concepts:
       - variation: 1
         situation: true
         text: Te dan luz verde, pero un hombre que bajó a la calzada con su propia luz verde va recién por la mitad. ¿Qué establece la ley?
-        answer: Él tiene derecho a terminar de cruzar
+        answer: Él conserva la preferencia hasta llegar al otro lado
         wrong:
-          - text: Tú tienes la preferencia, pero es cortés cederla
-            note: Esperarlo no es una cortesía; el derecho es suyo.
-          - text: Él debe esperar en el centro de la calle
-            note: Ahí quedaría entre vehículos en marcha; puede seguir hasta la vereda.
+          - text: La preferencia pasa a ser tuya, pero es prudente cederla
+            note: Esperarlo no queda a tu criterio; el derecho es suyo.
+          - text: Él comete una falta, pero igual debes esperarlo
+            note: No comete ninguna falta, porque empezó a cruzar cuando le correspondía.
         explanation: Quien inició el cruce de forma reglamentaria conserva su derecho aunque cambie el semáforo. Tú partes cuando haya pasado.
       - variation: 2
         situation: true

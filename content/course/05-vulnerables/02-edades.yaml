@@ -91,23 +91,23 @@ concepts:
         explanation: Muchas discapacidades son invisibles. Cualquier peatón podría no verte o no oírte, aunque nada lo indique.
       - variation: 2
         situation: true
-        text: En un pasaje, un hombre camina por la calzada dándote la espalda. Tu motor se oye claramente, pero él no se aparta. ¿Qué supones?
-        answer: Que tal vez no puede oírte
+        text: En un pasaje, un hombre camina por la calzada dándote la espalda. Tu motor se oye claramente, pero él no se aparta. ¿Qué haces?
+        answer: Esperas a distancia hasta que te vea o se aparte
         wrong:
-          - text: Que te deja el espacio justo para pasar
-            note: Nada indica que sepa que estás ahí; podría moverse hacia tu lado.
-          - text: Que se correrá cuando te sienta más cerca
+          - text: Das un toque corto de bocina y pasas despacio por su lado
+            note: Si no oye tu motor, quizá tampoco oiga la bocina, y podría moverse hacia ti.
+          - text: Te acercas de a poco, hasta que te sienta y se aparte
             note: Si no oye, acercarte solo aumenta el peligro.
         explanation: Una dificultad auditiva no se ve. Mantén la distancia y dale tiempo hasta que note tu presencia.
       - variation: 3
         situation: true
-        text: Una mujer joven, sin bastón ni muletas, duda y tantea con el pie antes de bajar la solera. ¿Cuándo corresponde bajar tu velocidad?
-        answer: Ahora, porque la sospecha basta
+        text: Una mujer joven, sin bastón ni distintivo, tantea con el pie el borde de la vereda. No sabes si tiene algún impedimento. ¿Debes bajar ya la velocidad?
+        answer: Sí, aunque sea solo una sospecha tuya
         wrong:
-          - text: Cuando te haga una seña de que necesita cruzar
-            note: Puede que no te vea, y no tiene por qué avisarte de su condición.
-          - text: Cuando tenga los dos pies en la calzada
-            note: Para entonces podría faltarte distancia.
+          - text: No, basta con vigilarla y llevar el pie sobre el freno
+            note: Si empiezas a frenar cuando baja a la calzada, puede faltarte distancia.
+          - text: Sí, siempre que esté frente a un paso peatonal
+            note: La sospecha de un impedimento obliga a ir más lento en cualquier lugar.
         explanation: No necesitas confirmar que alguien tiene un impedimento. La duda ya es motivo para ir más lento.
   - id: c5-peaton-mayor
     title: Personas mayores a pie
@@ -152,12 +152,12 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Tu abuelo, de 78 años, sigue manejando. ¿En cuál de estas situaciones su edad le juega más en contra?
-        answer: Al virar a la izquierda en un cruce con mucho tránsito
+        text: Tu abuelo, de 78 años, sigue manejando. ¿En cuál de estas situaciones su edad aumenta más el riesgo de un siniestro?
+        answer: Al virar a la izquierda en un cruce concurrido
         wrong:
-          - text: Al estacionar sin apuro en un espacio estrecho
+          - text: Al estacionar marcha atrás en un espacio estrecho
             note: Ahí puede tomarse el tiempo que quiera, y con tiempo rinde como alguien más joven.
-          - text: Al subir despacio una cuesta larga y despejada
+          - text: Al subir una cuesta larga detrás de un camión lento
             note: No le exige procesar muchas cosas a la vez ni decidir rápido.
         explanation: Con la edad se procesa más lento la información. El riesgo aparece cuando pasan muchas cosas y hay que responder de inmediato.
       - variation: 2
@@ -197,13 +197,13 @@ concepts:
         explanation: Antes de los 9 años les cuesta juzgar distancias y frenar sus impulsos. Ir al colegio no los vuelve peatones seguros.
       - variation: 2
         situation: true
-        text: Una niña de 7 años, en la vereda, mira a su perro que está al otro lado de la calle. Tú te acercas por su costado. ¿Qué percibe ella de tu auto?
-        answer: Quizá nada, porque ve solo una cosa a la vez
+        text: Una niña de 7 años, en la vereda, mira a su perro que está al otro lado de la calle. Tú te acercas por su costado. ¿Cómo es su campo visual?
+        answer: Menor que el tuyo, y capta una cosa a la vez
         wrong:
-          - text: Lo nota de reojo, porque su vista es más amplia
-            note: Es al revés; su campo visual es más estrecho que el de un adulto.
-          - text: Sabe a qué distancia está, gracias al ruido
-            note: A esa edad cuesta juzgar la distancia y la velocidad de un vehículo.
+          - text: Igual al tuyo, aunque desde menor altura
+            note: Además de ser más baja, tiene un campo visual más estrecho que el de un adulto.
+          - text: Mayor que el tuyo, y por eso se distrae con todo
+            note: Es al revés; su vista aún no termina de desarrollarse.
         explanation: Su campo visual es limitado y toda su atención está en el perro. Puede cruzar corriendo sin saber que vienes.
       - variation: 3
         text: ¿A qué edad termina de desarrollarse la vista de una persona?
@@ -271,25 +271,25 @@ concepts:
         explanation: Las dos figuras son escolares y anuncian una zona de escuela. Ve despacio, sobre todo a la entrada y a la salida de clases.
       - variation: 2
         situation: true
-        text: Es domingo por la tarde y pasas junto a esta señal. ¿Qué te dice?
+        text: Pasas junto a esta señal en un barrio de Talca. ¿Qué te advierte?
         picture: sign-PO-10
         alt: Rombo con una figura y una pelota
-        answer: Que podría salir a la calzada un niño que está jugando
+        answer: Que hay un lugar de juegos y puede salir un niño
         wrong:
-          - text: Que hay un colegio, aunque hoy no tiene clases
+          - text: Que hay un colegio y pueden cruzar escolares
             note: La zona de escuela se anuncia con dos escolares caminando.
-          - text: Que la calle se cierra para hacer deporte
-            note: Un rombo advierte de un peligro; no cierra la calle.
+          - text: Que hay un estadio y puede salir mucho público
+            note: La figura con la pelota representa a un niño que juega, no un recinto deportivo.
         explanation: Es la señal de niños jugando, y vale cualquier día. Quien persigue una pelota no mira el tránsito.
       - variation: 3
         situation: true
-        text: Frente a una escuela, una persona levanta este disco hacia ti. Los escolares siguen en la vereda. ¿Qué debes hacer?
+        text: Frente a una escuela, la persona a cargo del cruce levanta este disco hacia ti. Los escolares siguen en la vereda. ¿Qué valor tiene la señal?
         picture: sign-RPI-3
         alt: Disco blanco de borde rojo con las palabras PARE y NIÑOS, separadas por una barra negra
-        answer: Detenerte y esperar, porque es una orden
+        answer: Es una orden de detención desde que te la muestran
         wrong:
-          - text: Pasar muy despacio, porque es una advertencia
-            note: Las advertencias son rombos; este disco es una señal reglamentaria.
-          - text: Detenerte solo si alguno baja a la calzada
-            note: La orden rige desde que te muestran el disco, justamente para que puedan bajar.
+          - text: Es una advertencia, y conviene parar por prudencia
+            note: Las advertencias son rombos; este disco es reglamentario y desobedecerlo es una infracción.
+          - text: Es una orden desde que un niño pisa la calzada
+            note: Rige desde que te muestran el disco, justamente para que puedan bajar.
         explanation: PARE NIÑOS es una señal reglamentaria. Primero se detienen los vehículos y después cruzan los escolares.

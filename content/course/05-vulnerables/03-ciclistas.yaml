@@ -55,9 +55,9 @@ pages:
   - key: ciclovias
     title: La ciclovía no es tuya
     body: |
-      Con un vehículo motorizado, en una ciclovía **no puedes circular, detenerte ni estacionar**. Tampoco «un segundito», con las luces de emergencia o cuando está vacía. Cada auto que la ocupa obliga a los ciclistas a salir entre el tránsito.
+      La ciclovía es exclusiva para los **ciclos**, como bicicletas y patines. Con un vehículo motorizado, en ella **no puedes circular, detenerte ni estacionar**. Tampoco «un segundito», con las luces de emergencia o cuando está vacía. Cada auto que la ocupa obliga a los ciclistas a salir entre el tránsito.
 
-      Si estacionas cerca de una, **mira hacia atrás antes de abrir la puerta**, y pídeles lo mismo a tus pasajeros. Para quien viene pedaleando, una puerta que se abre es un muro.
+      Si estacionas cerca de una, **mira en ambos sentidos antes de abrir la puerta**, y pídeles lo mismo a tus pasajeros. Para quien viene pedaleando, una puerta que se abre es un muro.
 
       Aprende a distinguir tres señales con bicicleta. El **disco azul** reserva la vía: **solo bicicletas**.
 
@@ -80,12 +80,12 @@ concepts:
       - variation: 1
         situation: true
         text: En Providencia compartes la calle con una joven que va al trabajo en patines. ¿Qué es ella para las normas del tránsito?
-        answer: Una ciclista, sujeta a esas normas
+        answer: Una ciclista, porque se desplaza en un vehículo
         wrong:
-          - text: Una peatona, porque va sobre sus pies
+          - text: Una peatona, porque avanza sobre sus propios pies
             note: Los patines son un ciclo, igual que una bicicleta o un scooter.
-          - text: Una deportista, ajena a esas normas
-            note: Quien se traslada en un ciclo debe cumplir las normas del tránsito.
+          - text: Una deportista, con preferencia sobre los autos
+            note: Esa categoría no existe; quien va en un ciclo sigue las normas de los vehículos.
         explanation: Es ciclista toda persona que se transporta en un ciclo. Los ciclos son vehículos, aunque no lleven patente.
       - variation: 2
         situation: true
@@ -100,11 +100,11 @@ concepts:
       - variation: 3
         situation: true
         text: Te acercas a un cruce peatonal sin nadie a pie. Por la vereda viene rápido un joven en bicicleta. ¿Qué debes prever?
-        answer: Que atraviese por ese cruce sin detenerse
+        answer: Que entre pedaleando al cruce, sin haberte visto
         wrong:
-          - text: Que frene, porque ese cruce es solo para peatones
-            note: Un ciclista también puede usar el cruce peatonal para atravesar.
-          - text: Que avise con el brazo antes de bajar
+          - text: Que se baje de la bicicleta y use el cruce caminando
+            note: No cuentes con eso; puede atravesarlo montado y llegar mucho antes que un peatón.
+          - text: Que avise con el brazo antes de bajar a tu pista
             note: Puede no haberte visto y bajar a la calzada sin ningún aviso.
         explanation: Un ciclista puede pasar de la vereda a la calzada en un instante. Ante un cruce, mira más lejos de lo que mirarías por un peatón.
   - id: c5-casco-ciclista
@@ -134,13 +134,13 @@ concepts:
             note: Eso sería casi eliminar el riesgo, y ningún casco lo logra.
         explanation: El casco baja el riesgo hasta un tercio, pero no lo elimina. Quien lo lleva necesita de ti el mismo cuidado.
       - variation: 3
-        text: Cuando un auto atropella a un ciclista, ¿qué lesiones son las de mayor importancia?
-        answer: Las de la cabeza, que golpea el auto o el suelo
+        text: ¿Por qué el casco es tan importante para un ciclista en caso de atropello?
+        answer: Porque las lesiones de cabeza son las más serias
         wrong:
-          - text: Las de las piernas, que reciben el parachoques
-            note: Pueden recibir el primer golpe, pero no son las lesiones más serias.
-          - text: Las del pecho, que da contra el manubrio
-            note: Ocurren, pero las de mayor importancia son las de la cabeza.
+          - text: Porque evita casi todas las lesiones de cabeza
+            note: Las hace hasta tres veces menos probables, pero está lejos de eliminarlas.
+          - text: Porque absorbe el golpe tal como una carrocería
+            note: El casco cubre la cabeza; el resto del cuerpo sigue recibiendo el impacto.
         explanation: Sin una carrocería que absorba el impacto, lo más delicado es la cabeza. Por eso el casco es su protección principal.
   - id: c5-distancia-ciclista
     title: Pasar junto a un ciclista
@@ -161,14 +161,14 @@ concepts:
         explanation: El mínimo es 1,5 metros de espacio lateral. Es el margen que necesita un ciclista si se desvía.
       - variation: 2
         situation: true
-        text: En una calle angosta vienen autos en contra, y para pasar a una ciclista te quedaría un metro de separación. ¿Qué haces?
-        answer: Esperas detrás hasta que no vengan autos
+        text: En una calle angosta, con autos en contra, quieres pasar muy despacio junto a una ciclista. ¿Qué separación mínima te exige la norma?
+        answer: 1,5 metros, igual que en una avenida
         wrong:
-          - text: La pasas muy despacio, porque así un metro basta
-            note: El mínimo de 1,5 metros no se achica por ir lento.
-          - text: La pasas con cuidado cuando ella te haga una seña
-            note: Su permiso no cambia la norma ni evita que se tambalee.
-        explanation: Si no puedes dejar 1,5 metros, no hay espacio para pasar. Esperar te cuesta unos segundos.
+          - text: 1 metro, por ir a baja velocidad
+            note: El mínimo no se achica por ir lento.
+          - text: 2 metros, por haber tránsito en contra
+            note: Dejar más espacio es bueno, pero el mínimo exigido no cambia con el tránsito.
+        explanation: El mínimo es el mismo en toda calle y a toda velocidad. Si no puedes dejar 1,5 metros, espera detrás hasta que haya lugar.
       - variation: 3
         situation: true
         text: Camino a Farellones vas a pasar a varios ciclistas, en un día sin viento. ¿En qué tramo es más probable que uno se tambalee?
@@ -190,25 +190,25 @@ concepts:
         text: Quieres virar a la derecha en esta esquina, y el ciclista sigue derecho. ¿Cómo lo haces?
         picture: c5-viraje-ciclista
         alt: Tu auto se acerca a un cruce con el intermitente derecho. Un poco más adelante, por la orilla derecha, va un ciclista
-        answer: Esperas detrás y viras cuando él haya pasado la esquina
+        answer: Te quedas detrás y viras cuando él haya pasado la esquina
         wrong:
           - text: Lo adelantas a metro y medio y viras con precaución
             note: Aunque guardes la distancia, al virar le cortas el camino.
-          - text: Te pones a su lado y esperas a que vea tu intermitente
-            note: A tu lado queda en un punto ciego, y señalizar no te da la preferencia.
+          - text: Lo adelantas y te detienes en la esquina para cederle el paso
+            note: No se adelanta a un ciclista justo antes de un cruce; además quedaría en tu punto ciego.
         explanation: Al virar pierdes la preferencia. Desde atrás lo tienes siempre a la vista y sus caminos no se cortan.
       - variation: 2
         situation: true
-        text: Ves esta señal antes de doblar a la derecha con luz verde. Por la ciclovía, un poco más atrás que tú, viene un ciclista. ¿Quién pasa primero?
+        text: Ves esta señal en una esquina. En la siguiente no está, y ahí doblarás a la derecha atravesando la misma ciclovía. ¿Quién tiene la preferencia?
         picture: sign-RO-16a
         alt: Placa blanca con una flecha que dobla a la derecha, una bicicleta entre líneas segmentadas y una leyenda
-        answer: Él, aunque tú hayas llegado antes a la esquina
+        answer: El ciclista que sigue derecho, igual que con la señal
         wrong:
-          - text: Tú, si señalizaste con suficiente anticipación
-            note: El intermitente avisa tu maniobra, pero no te da preferencia.
-          - text: Él, solo si avisa con el brazo que sigue
+          - text: Quien llegue primero a la esquina, con precaución
+            note: Llegar antes no te da la preferencia, porque la pierdes al virar.
+          - text: El ciclista, siempre que avise con el brazo que sigue
             note: Para seguir derecho no tiene que hacer ninguna señal.
-        explanation: La señal recuerda que quien vira cede el paso a los ciclistas. Mira el espejo y el punto ciego antes de cruzar la ciclovía.
+        explanation: 'La señal recuerda una regla que vale también sin ella: al virar pierdes la preferencia. Mira el espejo y el punto ciego antes de cruzar la ciclovía.'
       - variation: 3
         situation: true
         text: Vas a seguir derecho y alcanzas a una ciclista a metros de un cruce. Ella no ha hecho ninguna señal y hay espacio de sobra. ¿Cuándo la adelantas?
@@ -261,40 +261,40 @@ concepts:
   - id: c5-ciclovia
     title: Tu auto y la ciclovía
     rule: Un vehículo motorizado no puede circular, detenerse ni estacionar en una ciclovía. Junto a una, mira si viene alguien antes de abrir la puerta.
-    source: p. 72
+    source: pp. 71-72, 162
     page: ciclovias
     questions:
       - variation: 1
         situation: true
-        text: Tu pasajera quiere bajarse frente a su edificio, donde corre una ciclovía pintada junto a la solera. ¿Puedes parar sobre ella?
-        answer: No, ni siquiera por unos segundos y estando vacía
+        text: Tu pasajera quiere bajarse frente a su edificio, donde corre una ciclovía pintada junto a la solera. ¿Qué te prohíbe la norma sobre esa franja?
+        answer: Estacionar y también detenerte, aunque esté vacía
         wrong:
-          - text: Sí, solo mientras baja y con las luces de emergencia
-            note: Las luces de emergencia no autorizan una detención prohibida.
-          - text: Sí, si compruebas que no viene ningún ciclista
-            note: La prohibición rige aunque la ciclovía esté desocupada.
+          - text: Estacionar, pero no detenerte mientras ella baja
+            note: La detención también está prohibida, por breve que sea.
+          - text: Estacionar, y detenerte cuando viene algún ciclista
+            note: La prohibición de detenerse rige aunque la ciclovía esté desocupada.
         explanation: En una ciclovía está prohibido incluso detenerse. Un auto ahí obliga a los ciclistas a salir entre el tránsito.
       - variation: 2
         situation: true
         text: Quedaste bien estacionado, como muestra la imagen, y tu copiloto va a bajarse. ¿Qué le pides?
         picture: c5-puerta-ciclovia
         alt: Tu auto está estacionado en la calzada. Por su costado derecho, entre el auto y la vereda, pasa una ciclovía
-        answer: Que mire hacia atrás antes de abrir
+        answer: Que mire la ciclovía en ambos sentidos antes de abrir
         wrong:
-          - text: Que entreabra la puerta para avisar que baja
+          - text: Que abra de a poco, para que alcancen a advertirlo
             note: Una puerta entreabierta ya basta para botar a un ciclista.
-          - text: Que baje rápido para no tapar la ciclovía
-            note: El peligro está en abrir sin mirar, y el apuro lo aumenta.
+          - text: Que abra cuando enciendas las luces de emergencia
+            note: Esas luces no anuncian que se abrirá una puerta; lo que evita el golpe es mirar.
         explanation: Su puerta se abre sobre la ciclovía. Una bicicleta llega sin ruido y no alcanza a esquivarla.
       - variation: 3
-        text: En un taco, un repartidor en moto avanza a paso de bicicleta por la ciclovía. ¿Está permitido?
-        answer: No, porque su vehículo es motorizado
+        text: Hay taco y la ciclovía está vacía. ¿Quién puede circular por ella?
+        answer: Un estudiante que va a clases en patines
         wrong:
-          - text: Sí, mientras les ceda el paso a los ciclistas
-            note: Ceder el paso no lo autoriza; la ciclovía es exclusiva para ciclos.
-          - text: No, salvo en las horas punta
-            note: No hay excepción por horario ni por congestión.
-        explanation: Tener dos ruedas o ir despacio no convierte a una moto en un ciclo. Le rige la misma prohibición que a un auto.
+          - text: Un repartidor en moto, a paso de bicicleta
+            note: Tener dos ruedas o ir despacio no convierte a una moto en un ciclo.
+          - text: Un feriante en su triciclo motorizado
+            note: Aunque sea lento y no tenga carrocería, es un vehículo motorizado.
+        explanation: La ciclovía es exclusiva para los ciclos, y los patines son uno de ellos. A los vehículos motorizados les rige la misma prohibición que a tu auto.
   - id: c5-senales-de-ciclistas
     title: Señales con una bicicleta
     rule: El rombo con bicicleta advierte ciclistas en la vía; con líneas segmentadas, un cruce de ciclistas. El disco azul reserva la vía para bicicletas.

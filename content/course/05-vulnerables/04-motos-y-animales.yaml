@@ -53,22 +53,22 @@ concepts:
             note: Ahí todos van lento y en el mismo sentido.
         explanation: En un cruce decides con una mirada rápida, y una moto es fácil de pasar por alto.
       - variation: 2
-        text: Un conductor mira a ambos lados, entra a un cruce y choca con una moto que «salió de la nada». ¿Qué suele explicar que no la viera?
-        answer: Su tamaño reducido y la rapidez con que llega
+        text: Un conductor mira a ambos lados, entra a un cruce y choca con una moto que venía por la otra calle y «salió de la nada». ¿Qué suele explicar que no la viera?
+        answer: Su tamaño pequeño y la rapidez con que llega
         wrong:
-          - text: Su motor silencioso y sus luces débiles
-            note: Una moto puede ser ruidosa y llevar luces, y aun así pasar inadvertida.
+          - text: Su posición en el punto ciego de los espejos
+            note: Los puntos ciegos de los espejos importan al cambiar de pista; esta moto venía por la otra calle.
           - text: Su marcha lenta y pegada a la solera
             note: Eso describe a un triciclo de carga; las motos suelen venir rápido.
         explanation: Una moto ocupa muy poco en tu campo visual y cubre la distancia en segundos. Hay que buscarla a propósito.
       - variation: 3
         situation: true
         text: Esperas para atravesar una avenida de doble sentido y lo único que ves venir es un camión. ¿Cuándo avanzas?
-        answer: Cuando se aleje y veas la pista que tapaba
+        answer: Cuando se haya alejado y veas la pista que tapaba
         wrong:
-          - text: Apenas pase, usándolo como protección
-            note: El camión no te protege; puede ocultar una moto que viene detrás o en sentido contrario.
-          - text: Apenas pase, si no se oye ningún otro motor
+          - text: Apenas pase, despacio y con el pie listo en el freno
+            note: Aunque salgas despacio, te pones en el camino de una moto que el camión puede ocultar.
+          - text: Apenas pase, tras comprobar que no se oye otro motor
             note: El ruido del camión tapa el de una moto.
         explanation: Una moto cabe entera detrás de un vehículo grande. Da una segunda mirada cuando ya nada te tape la calle.
   - id: c5-sin-carroceria
@@ -98,12 +98,12 @@ concepts:
         explanation: Lo alcanzarás antes de lo que crees, y un topón que sería menor entre autos puede herir de gravedad a quien lo maneja.
       - variation: 3
         situation: true
-        text: Un amigo cambia su auto por una moto y se compra un buen casco. Si choca, ¿cómo es ahora su probabilidad de morir?
-        answer: Mucho más alta que en el auto
+        text: Un amigo cambia su auto por una moto y se compra un buen casco y un traje protector. Si choca, ¿cómo es ahora su probabilidad de morir?
+        answer: Mucho más alta, incluso con todo ese equipo puesto
         wrong:
-          - text: Parecida, mientras use siempre el casco
-            note: El casco es vital, pero no reemplaza a una carrocería.
-          - text: Más alta solo si sale a la carretera
+          - text: Apenas más alta, porque el equipo absorbe el golpe
+            note: El equipo es vital, pero no reemplaza a una carrocería.
+          - text: Mucho más alta en carretera y parecida en ciudad
             note: También en la ciudad recibe el golpe con el cuerpo.
         explanation: Ningún equipo iguala la protección de un vehículo cerrado. Por eso los motociclistas son usuarios vulnerables.
   - id: c5-jinetes-y-carretas
@@ -153,11 +153,11 @@ concepts:
       - variation: 1
         situation: true
         text: Vas a adelantar a una carreta y su conductor no ha mirado hacia atrás. ¿Cómo haces la maniobra?
-        answer: Despacio y en silencio
+        answer: Despacio, sin llamar la atención de su conductor
         wrong:
-          - text: Avisando con un cambio de luces
+          - text: Despacio, tras avisarle con un cambio de luces
             note: Los destellos también espantan a un animal.
-          - text: Avisando con un toque corto de bocina
+          - text: Despacio, tras avisarle con un toque suave de bocina
             note: Hasta un toque breve puede asustar al caballo.
         explanation: El aviso le llega también al animal, que puede reaccionar de golpe. Lo seguro es pasar lento, lejos y sin sobresaltos.
       - variation: 2
@@ -165,19 +165,19 @@ concepts:
         text: Poco después de esta señal, te encuentras en tu pista justo con lo que anunciaba. ¿Cómo consigues pasar?
         picture: sign-PO-5
         alt: Rombo amarillo con la silueta de una vaca
-        answer: Esperas a distancia a que la pista se despeje
+        answer: Te detienes y dejas que se aparten por su cuenta
         wrong:
-          - text: Te detienes y haces destellos hasta que se despeje
+          - text: Te detienes y los apartas con destellos, sin hacer ruido
             note: Las luces pueden espantar a los animales en cualquier dirección, también hacia ti.
-          - text: Avanzas despacio, haciendo sonar el motor
-            note: Acelerar el motor los asusta tanto como un bocinazo.
+          - text: Te detienes y los apartas con toques suaves de bocina
+            note: Aunque sea suave, la bocina puede asustarlos.
         explanation: La señal advierte animales en la vía. Uno asustado es impredecible, así que no intentes arrearlo con el auto.
       - variation: 3
-        text: Al adelantar a un jinete, Rodrigo se abre a la otra pista, baja un cambio y acelera fuerte para terminar pronto. ¿Qué hizo mal?
-        answer: Hacer rugir el motor
+        text: Para estar poco rato junto a un jinete, Rodrigo se abre a la pista contraria, que está libre, y lo adelanta en segunda, a altas revoluciones y sin tocar la bocina. ¿Qué hizo mal?
+        answer: Exigirle tanto al motor mientras pasaba
         wrong:
-          - text: No avisar con la bocina
+          - text: Pasar sin darle un aviso sonoro al jinete
             note: En eso acertó; la bocina espanta a los animales.
-          - text: Salirse de su propia pista
+          - text: Salirse por completo de su pista
             note: Abrirse es lo que le permite dejar una distancia lateral prudente.
         explanation: Un acelerón puede hacer que el caballo salte o bote al jinete. Junto a un animal se pasa con suavidad, aunque tome más tiempo.

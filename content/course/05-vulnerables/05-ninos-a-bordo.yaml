@@ -185,23 +185,23 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Vas a buscar a tu pareja y a tu guagua recién nacida a la maternidad. ¿Desde cuándo debe viajar la guagua en una silla?
-        answer: Desde ese mismo trayecto a la casa
+        text: Vas a buscar a tu pareja y a tu guagua recién nacida a la maternidad. ¿Cómo debe hacer la guagua ese primer viaje?
+        answer: Atrás, en una silla infantil, con el arnés puesto
         wrong:
-          - text: Desde que sostenga sola la cabeza
-            note: Hay sillas para recién nacidos, y en brazos no tiene ninguna protección.
-          - text: Desde que lo autorice su pediatra
-            note: No se necesita una autorización; la silla se usa desde el nacimiento.
-        explanation: El primer viaje también cuenta. En un choque, ningún adulto logra retener a una guagua en brazos.
+          - text: Atrás, acostada en su moisés, sujeto con el cinturón
+            note: Un moisés de dormir no es un sistema de retención, aunque vaya amarrado.
+          - text: Atrás, en un portabebés, sobre un adulto con cinturón
+            note: En un choque el portabebés no la retiene, y el adulto puede aplastarla.
+        explanation: La silla se usa desde el nacimiento, y hay modelos para recién nacidos. El trayecto de la maternidad a la casa también cuenta.
       - variation: 2
         situation: true
-        text: Tu hija de 3 años llora en su silla y faltan cuatro cuadras de calles tranquilas. La abuela, que va atrás, ofrece tomarla. ¿Qué respondes?
-        answer: Que debe seguir en su silla hasta que estaciones
+        text: Tu hija de 3 años llora en su silla y faltan cuatro cuadras de calles tranquilas. La abuela, que va atrás, quiere calmarla. ¿Qué le pides?
+        answer: Que la deje tal como va, aunque llore hasta llegar
         wrong:
-          - text: Que la tome, y tú manejarás muy despacio
-            note: Ir lento no evita que otro vehículo te choque.
-          - text: Que la tome, pasando el cinturón por sobre las dos
-            note: En un choque, la niña quedaría aplastada entre el cinturón y la abuela.
+          - text: Que le afloje un poco el arnés, sin sacarla de la silla
+            note: Con el arnés flojo, la silla deja de sujetarla bien en un choque.
+          - text: Que la siente a su lado, con el cinturón abrochado
+            note: A los 3 años el cinturón del auto no le sirve, y la silla es obligatoria.
         explanation: La silla se usa en todo tipo de viaje y hasta el final. Si hay que calmarla, primero detén el auto en un lugar seguro.
       - variation: 3
         situation: true
@@ -280,13 +280,13 @@ concepts:
         explanation: La silla tiene que calzar con el cuerpo del niño y con su etapa de desarrollo, y eso no se deduce de su cumpleaños.
       - variation: 3
         situation: true
-        text: Pruebas una silla acreditada y queda firme, pero tapa la hebilla del cinturón de tu hija mayor, que siempre viaja al lado. ¿Te sirve?
-        answer: No, necesitas una que deje a todos abrocharse
+        text: Pruebas una silla acreditada y queda firme, pero tapa la hebilla del cinturón de tu hija de 10 años, que ocupa el único otro puesto trasero. ¿Qué haces?
+        answer: Descartas esa silla, aunque esté acreditada
         wrong:
-          - text: Sí, si la corres un poco soltando su anclaje
+          - text: Pasas a tu hija adelante, con el cinturón bien ajustado
+            note: Hasta cumplir 12 años debe viajar atrás.
+          - text: Aflojas un poco el anclaje, hasta liberar la hebilla
             note: Una silla floja deja de proteger.
-          - text: Sí, porque la seguridad del más pequeño va primero
-            note: No hay que elegir; cada pasajero debe ir bien sujeto.
         explanation: Al elegir una silla cuenta todo el grupo que viaja. No debe interferir con el cinturón ni con la silla de nadie más.
   - id: c5-instalar-silla
     title: Instalar la silla
@@ -298,7 +298,7 @@ concepts:
       - variation: 1
         situation: true
         text: Dejaste la silla bien fijada con ISOFIX. Tu cuñado propone pasarle además el cinturón del auto, «por si acaso». ¿Hace falta?
-        answer: Solo si lo indica el fabricante de la silla
+        answer: No, salvo que lo indique el fabricante de la silla
         wrong:
           - text: Sí, dos fijaciones dan más seguridad que una
             note: Un sistema bien instalado ya es seguro; sumar otro por tu cuenta no se requiere.
@@ -316,14 +316,14 @@ concepts:
             note: Una silla bien instalada con el cinturón también es segura.
         explanation: El cinturón es uno de los tres sistemas válidos para fijar una silla. Lo decisivo es instalarla como dice su manual.
       - variation: 3
-        text: Un niño va con el arnés bien ajustado en una silla acreditada, pero la silla se desliza sobre el asiento. ¿Qué protección tiene?
-        answer: Insuficiente en cualquier viaje, aunque parezca ir seguro
+        text: Un niño va con el arnés bien ajustado en una silla acreditada, pero la silla se desliza sobre el asiento. ¿Qué corresponde hacer?
+        answer: Soltar la silla, revisar su manual y volver a fijarla
         wrong:
-          - text: Suficiente, porque lo que lo retiene es el arnés
-            note: El arnés lo une a la silla, y la silla suelta se va con él.
-          - text: Mayor, porque ese juego amortigua los golpes
-            note: La holgura no amortigua; deja que la silla tome impulso.
-        explanation: Hacen falta las dos uniones, la del niño a la silla y la de la silla al auto. Una mala instalación da una falsa sensación de seguridad.
+          - text: Sumarle un segundo sistema de anclaje, de refuerzo
+            note: Otro sistema no corrige una mala instalación; uno solo, bien puesto, basta.
+          - text: Apretar más el arnés, para compensar ese juego
+            note: El arnés une al niño con la silla, y la silla suelta se va con él.
+        explanation: La silla debe quedar firme al asiento, instalada como dice su manual. Mal puesta, da una falsa sensación de seguridad.
   - id: c5-paso-al-cinturon
     title: De la silla al cinturón
     rule: El cinturón sirve si cruza por la mitad del hombro y sobre los muslos, con la espalda y los pies bien apoyados. Si no, el niño aún necesita un SRI.
@@ -345,19 +345,19 @@ concepts:
       - variation: 2
         situation: true
         text: Tu hija ya cumplió 9 años. Al probar el cinturón sin silla, la banda le roza el cuello y los pies le cuelgan. ¿Qué haces?
-        answer: La mantienes en un sistema de retención infantil
+        answer: Sigues llevándola en silla, pese a su edad
         wrong:
-          - text: La sientas sobre un cojín firme para subirla
-            note: Un cojín no es un SRI y puede deslizarse en un choque.
-          - text: Le pones un protector acolchado a la banda
+          - text: Le pasas la banda bajo el brazo, lejos del cuello
+            note: La banda debe cruzar por la mitad del hombro; bajo el brazo no le sujeta el tronco.
+          - text: Le pones a la banda un protector acolchado
             note: Deja de rozarle, pero el cinturón sigue pasando por donde no debe.
         explanation: La edad no basta. Mientras el cinturón no le quede bien puesto, necesita un SRI adecuado a su tamaño.
       - variation: 3
         text: A un niño, la banda inferior del cinturón le queda a la altura del ombligo. ¿Cuál es el principal peligro en un choque?
-        answer: Que le dañe órganos internos
+        answer: Que le dañe el hígado o los intestinos
         wrong:
-          - text: Que le fracture las caderas
-            note: A esa altura la banda no se apoya en hueso; se hunde en el abdomen.
-          - text: Que la hebilla se abra con el tirón
-            note: La hebilla resiste; el daño lo hace la banda mal ubicada.
+          - text: Que le fracture la pelvis o las caderas
+            note: A esa altura la banda no se apoya en esos huesos; se hunde en el abdomen.
+          - text: Que le dañe el corazón o los pulmones
+            note: Esos órganos están en el pecho, y esta banda presiona el abdomen.
         explanation: En el abdomen nada frena la banda, que puede lesionar el hígado, los intestinos, la vejiga o los riñones. Debe ir sobre los muslos.
