@@ -86,14 +86,14 @@ concepts:
         explanation: El cerebro mide distancias con colores y bordes nítidos. Cuando la oscuridad se los quita, calcula mal.
       - variation: 3
         situation: true
-        text: A mediodía, con lluvia, camino a Valdivia, calculas que el espacio te da justo para adelantar antes de que llegue un bus. ¿Cuánto vale ese cálculo?
-        answer: Es probable que haya menos espacio, igual que pasa de noche
+        text: A mediodía, con lluvia, camino a Valdivia, ves venir un bus y calculas que está a unos 300 m. ¿Dónde es más probable que esté?
+        answer: Más cerca, pues el agua borra sus contornos
         wrong:
-          - text: Es confiable, porque con luz de día la vista mide bien
+          - text: Más lejos, pues las gotas agrandan su imagen
+            note: La lluvia no agranda al bus, sino que lo hace parecer más lejano.
+          - text: Ahí mismo, pues con luz de día la vista mide bien
             note: La lluvia difumina los contornos también de día.
-          - text: Es probable que sobre espacio, pues el agua acerca la imagen
-            note: La lluvia no acerca la imagen, sino que hace parecer más lejano al bus.
-        explanation: La lluvia y la niebla borran los contornos igual que la oscuridad. Si el cálculo da justo, en realidad no alcanzas.
+        explanation: La lluvia y la niebla borran los contornos igual que la oscuridad. Para adelantar tienes menos espacio del que calculas.
   - id: c7-visibilidad-peatones
     title: Ver a un peatón en la oscuridad
     rule: Con luces bajas ves a una persona de ropa oscura a 25 m; de ropa clara, a 60 m, y con reflectante, a 125 m.
@@ -157,13 +157,13 @@ concepts:
         explanation: El horario es simétrico. Deja fuera la media hora de claridad que sigue a la puesta de sol y la que precede a su salida.
       - variation: 3
         situation: true
-        text: A las 11 de la mañana, un aguacero oscurece las calles de Concepción y se ve muy poco. ¿Qué pasa con las luces de tu auto?
-        answer: Son obligatorias mientras la visibilidad sea mala
+        text: A las 11 de la mañana, un aguacero cae sobre las calles de Concepción y se ve muy poco. ¿Qué luces es obligatorio llevar?
+        answer: Las bajas, igual que si fuera de noche
         wrong:
-          - text: Son recomendables, porque la obligación es nocturna
-            note: La noche es uno de los casos. La mala visibilidad obliga a cualquier hora.
-          - text: Son obligatorias solo fuera de la zona urbana
-            note: Con mala visibilidad son obligatorias también dentro de la ciudad.
+          - text: Las de emergencia, mientras se vea poco
+            note: Esas advierten una pana o un peligro puntual. Para circular se exigen las bajas.
+          - text: Ninguna, aunque se aconsejan las bajas
+            note: Eso vale con buen tiempo. La mala visibilidad obliga a cualquier hora.
         explanation: El reloj no es el único criterio. Cada vez que cueste ver o ser visto, debes encenderlas.
   - id: c7-luces-de-dia
     title: Luces durante el día
@@ -199,8 +199,8 @@ concepts:
         wrong:
           - text: Es obligatorio, igual que en la carretera
             note: De día y con buena visibilidad, la obligación rige en las vías interurbanas.
-          - text: Es inútil, porque con sol no se notan
-            note: Un auto con luces se nota antes, incluso a pleno sol.
+          - text: Es indebido, pues tocan las de estacionamiento
+            note: Con las de estacionamiento no se circula a ninguna hora.
         explanation: En la ciudad nadie la obliga a esa hora, pero con las bajas encendidas los peatones y otros conductores la perciben antes.
   - id: c7-luces-segun-via
     title: Qué luces usar en cada vía
@@ -229,11 +229,12 @@ concepts:
             note: Los neblineros no dan el alcance que necesitas en un camino oscuro y despejado.
         explanation: En vías rurales se circula con las altas, que muestran a alguien de ropa oscura a 150 m en vez de 25 m.
       - variation: 3
-        text: ¿Cuándo se puede circular usando las luces de estacionamiento en lugar de las bajas?
-        answer: Nunca, sea cual sea la hora o el tipo de vía
+        situation: true
+        text: El sol acaba de ponerse y en la ciudad las luces todavía no son obligatorias. Quieres que te vean mejor. ¿Con cuáles puedes circular?
+        answer: Con las bajas, igual que si ya hubiera caído la noche
         wrong:
-          - text: Al atardecer, mientras quede claridad
+          - text: Con las de estacionamiento, mientras quede claridad
             note: Es una costumbre extendida, pero tampoco a esa hora está permitido.
-          - text: En calles con buen alumbrado público
-            note: El alumbrado descarta las altas, pero no te libra de usar las bajas.
-        explanation: Esas luces sirven para identificar un vehículo estacionado. No alumbran el camino ni avisan bien que vas en marcha.
+          - text: Con las de estacionamiento, si hay alumbrado público
+            note: El alumbrado descarta las altas, pero no autoriza a circular con las de estacionamiento.
+        explanation: Las de estacionamiento sirven para identificar un vehículo estacionado. Las bajas puedes encenderlas a cualquier hora.

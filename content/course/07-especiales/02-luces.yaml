@@ -81,7 +81,7 @@ concepts:
             note: La bicicleta no tiene motor, pero es un vehículo y su conductor se encandila igual.
         explanation: Las luces se bajan ante todo tipo de vehículo, y la bicicleta lo es. Con un peatón no hace falta.
       - variation: 2
-        text: En un camino rural, de noche, Iván se cruza con una mujer que camina por la berma y mantiene las luces altas. No hay otros vehículos. ¿Actuó bien?
+        text: En un camino rural, de noche, Iván mantiene las luces altas al cruzarse con una mujer que camina por la berma. No hay otros vehículos. ¿Actuó bien?
         answer: Sí, ante peatones no hace falta bajarlas
         wrong:
           - text: No, debía bajarlas como ante un vehículo
@@ -117,14 +117,14 @@ concepts:
         explanation: En el instante del cruce ya no encandilas, y es cuando más necesitas ver si hay alguien por el costado derecho.
       - variation: 2
         situation: true
-        text: En una recta del desierto divisas, a kilómetros, los focos de un auto. Aún no molestan a nadie. ¿Qué tiene de malo pasar ya a luces bajas?
-        answer: Que dejas a oscuras un tramo largo del camino
+        text: En una recta del desierto vas con luces altas y divisas, a varios kilómetros, los focos de un auto. ¿Cuándo pasas a las bajas?
+        answer: Más adelante, para seguir alumbrando el tramo
         wrong:
-          - text: Nada, porque siempre es mejor bajarlas cuanto antes
+          - text: Ahora mismo, por precaución, pues ya lo veo
             note: Bajarlas muy pronto te quita visión sin beneficiar a nadie.
-          - text: Que el otro puede creer que te detuviste
-            note: Las luces bajas no indican detención. El problema es lo que tú dejas de ver.
-        explanation: Mientras nadie se encandile, el espacio entre los dos vehículos debe seguir alumbrado, porque ahí puede haber un obstáculo.
+          - text: Cuando él me lo pida con un cambio de luces
+            note: Si tiene que pedírtelo, ya lo encandilaste.
+        explanation: Se bajan antes de encandilar, pero no apenas asoma una luz. Hasta entonces conviene alumbrar el espacio entre ambos, donde puede haber un obstáculo.
       - variation: 3
         text: ¿En cuál de estos encuentros nocturnos puedes mantener las luces altas un poco más antes de bajarlas?
         answer: Con un auto, en una carretera muy ancha
@@ -165,7 +165,7 @@ concepts:
       - variation: 3
         situation: true
         text: Estás adelantando de noche, con luces bajas y sin nadie de frente. ¿En qué momento pones las altas?
-        answer: Apenas ya no puedan cegar al otro conductor
+        answer: En plena maniobra, al dejar atrás sus espejos
         wrong:
           - text: Al señalizar, para avisarle que voy a pasar
             note: En ese momento sigues detrás y lo encandilas por los espejos.
@@ -245,6 +245,6 @@ concepts:
         wrong:
           - text: Solo blancas
             note: También se admite el amarillo, como en los señalizadores.
-          - text: Blancas o azules
-            note: El azul no está entre los colores admitidos.
+          - text: Blancas, amarillas o rojas
+            note: El rojo se admite en los señalizadores traseros, pero nunca hacia adelante.
         explanation: Blanco y amarillo quedan para el frente, y el rojo para atrás. Así sabes de un vistazo si un vehículo viene o se aleja.

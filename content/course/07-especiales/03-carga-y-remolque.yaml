@@ -89,13 +89,14 @@ concepts:
             note: Al centro el peso se reparte parejo, que es lo que menos altera la dirección.
         explanation: Un vehículo cargado de nariz tiende a seguir derecho. Se corrige repartiendo mejor el peso.
       - variation: 3
-        text: Un auto sale de vacaciones con cinco personas y mucho equipaje. ¿Qué cambia respecto de cuando va vacío?
-        answer: Se ladea más en las curvas
+        situation: true
+        text: Sales de vacaciones con cuatro pasajeros y mucho equipaje. ¿Cómo responde el auto, comparado con cuando va vacío?
+        answer: Se ladea más al doblar y tarda más en parar
         wrong:
-          - text: Frena en menos metros, por el mayor agarre
-            note: Hay más masa que detener, así que la distancia aumenta.
-          - text: Va más aplomado y derecho en las curvas
-            note: Puede sentirse más asentado, pero el peso lo inclina más al doblar.
+          - text: Se ladea menos al doblar, pero tarda más en parar
+            note: Puede sentirse más asentado, pero el peso lo inclina más en las curvas.
+          - text: Se ladea menos al doblar y para en los mismos metros
+            note: El peso lo inclina más y, además, alarga la detención.
         explanation: La carga inclina más la carrocería al doblar. Además, el auto acelera peor y tarda más en detenerse.
   - id: c7-preparar-carga
     title: Preparar el auto para la carga
@@ -115,22 +116,23 @@ concepts:
         explanation: Es el aire el que sostiene el peso. Con carga extra suele hacer falta más presión, y el manual dice cuánta.
       - variation: 2
         situation: true
-        text: Tu hermano deja una caja de herramientas en la bandeja, detrás del asiento trasero. No tapa el retrovisor. ¿Puede ir ahí?
-        answer: No, porque en una frenada saldría disparada
+        text: Te falta espacio y quieres usar la bandeja que va detrás del asiento trasero. Ninguna de estas cosas taparía la vista. ¿Cuál puede ir ahí?
+        answer: Una parka doblada, por si hace frío
         wrong:
-          - text: No, porque desajusta el alcance de los focos
-            note: Para inclinar el auto hace falta mucho más peso. El riesgo es que golpee a alguien.
-          - text: Sí, pero solo en trayectos dentro de la ciudad
-            note: Basta un choque leve o un frenazo para lanzarla hacia adelante.
+          - text: El extintor, para tenerlo a mano
+            note: Es duro y pesado, y basta un frenazo para lanzarlo hacia adelante.
+          - text: Un botiquín metálico, para ubicarlo rápido
+            note: Aunque sea chico, un objeto duro se convierte en un proyectil.
         explanation: Cuando el auto frena, lo que va suelto sigue avanzando. En la bandeja, un objeto duro queda a la altura de las cabezas.
       - variation: 3
-        text: Para despejar la maleta, alguien sube todo el equipaje pesado a la parrilla y lo amarra muy bien. ¿Qué problema queda?
-        answer: El auto pierde estabilidad y el techo puede no resistir
+        situation: true
+        text: Con todo el equipaje en la maleta, la cola de tu auto queda hundida. Tienes una parrilla en el techo. ¿Qué haces con ella?
+        answer: Subo una parte de los bultos, bien amarrados
         wrong:
-          - text: Ninguno, porque el peso queda centrado
-            note: Queda centrado, pero muy arriba, y sobre un techo que tiene un límite.
-          - text: La licencia Clase B no permite carga en el techo
-            note: Sí se puede usar parrilla. Lo que no se debe es sobrecargarla.
+          - text: Subo todos los bultos pesados, con doble amarra
+            note: Las amarras no resuelven el límite del techo ni la pérdida de estabilidad.
+          - text: La dejo vacía, pues el peso atrás da estabilidad
+            note: Con mucho peso atrás, el volante se aliviana y el auto gira de más.
         explanation: La parrilla sirve para repartir la carga, no para llevar lo más pesado. El peso en altura desestabiliza el auto.
   - id: c7-remolque-clase-b
     title: Remolque con licencia Clase B
@@ -259,23 +261,21 @@ concepts:
             note: Es un consejo muy repetido, pero más velocidad alimenta el vaivén.
         explanation: El vaivén se apaga al perder velocidad sin tirones. Para eso basta levantar el pie lentamente.
       - variation: 2
-        text: A Marta le zigzaguea el remolque. Levanta lentamente el pie del acelerador, no toca el freno y, ya estable, sigue su ruta. ¿En qué se equivocó?
-        answer: En nada, porque así se recupera el control
+        text: A Marta le zigzaguea el remolque. Saca de una vez el pie del acelerador, deja el freno sin tocar y, ya estable, sigue su ruta. ¿En qué se equivocó?
+        answer: En levantar el pie tan rápido
         wrong:
-          - text: En no frenar apenas empezó el vaivén
+          - text: En dejar el freno sin usar
             note: Una frenada en pleno vaivén puede agrandarlo.
-          - text: En no compensar cada vaivén con el volante
-            note: Los golpes de volante suelen llegar tarde y aumentan la oscilación.
-          - text: En no soltar el acelerador de una sola vez
-            note: El pie se levanta lentamente, para no darle un tirón al conjunto.
-        explanation: Perder velocidad con suavidad es todo lo que hace falta. Recuperada la estabilidad, se puede continuar.
+          - text: En nada, pues así se corrige
+            note: Acertó con el pedal, pero debía soltarlo lentamente.
+        explanation: La velocidad se pierde de a poco, para no darle un tirón al conjunto. Recuperada la estabilidad, se puede continuar.
       - variation: 3
         situation: true
-        text: En una recta plana, la casa rodante que llevas empieza a serpentear. ¿Sobre cuál de los mandos actúas para estabilizarla?
-        answer: Sobre el pedal del acelerador
+        text: La casa rodante que llevas empezó a serpentear. Ya aflojaste algo el acelerador y el vaivén es menor, pero continúa. ¿Cómo terminas de estabilizarla?
+        answer: Sigo levantando lentamente el pie del pedal
         wrong:
-          - text: Sobre el volante
+          - text: Compenso cada vaivén con giros suaves
             note: El volante se mantiene derecho. Perseguir el vaivén con él lo agranda.
-          - text: Sobre el pedal del freno
-            note: Al frenar, la casa rodante empuja al auto justo cuando va torcida.
-        explanation: Basta con ir soltándolo lentamente. El conjunto pierde velocidad sin tirones y la oscilación se apaga.
+          - text: Freno con firmeza, ahora que es más seguro
+            note: Al frenar fuerte, la casa rodante empuja al auto justo cuando va torcida.
+        explanation: El acelerador se va soltando hasta que el vaivén desaparece. El conjunto pierde velocidad sin tirones y se endereza.

@@ -98,24 +98,23 @@ concepts:
             note: La señal admite también un sistema complementario de pago.
         explanation: El sistema complementario es otra forma de pago que ofrece la concesionaria a quien no tiene el dispositivo, como el pase diario.
       - variation: 2
-        text: Óscar usa una vez una autopista de cobro electrónico, sin TAG, y no contrata ninguna otra forma de pago. ¿A qué se expone?
-        answer: A una sanción, desde la primera pasada
+        text: Óscar usa una vez una autopista de cobro electrónico, sin TAG, y no contrata ninguna otra forma de pago. ¿Qué ocurre con ese viaje?
+        answer: Se sanciona, sin necesidad de que vuelva a hacerlo
         wrong:
-          - text: A pagar la tarifa normal cuando le llegue la cuenta
-            note: Sin un sistema de pago no es un cliente con una cuenta pendiente, sino un infractor.
-          - text: A un aviso, por ser la primera vez
+          - text: Se cobra sin multa, con el permiso de circulación
+            note: El permiso de circulación no es un medio para pagar peajes.
+          - text: Queda anotado, y se sanciona si lo repite
             note: No existe una primera pasada de cortesía.
         explanation: La falta de barreras no hace libre el paso. Circular sin ningún medio de pago está sancionado.
       - variation: 3
-        situation: true
-        text: Vives en Coyhaique, tu auto no tiene Televía y pasarás un día por autopistas de cobro electrónico. ¿Con quién averiguas cómo pagar?
-        answer: Con la empresa concesionaria de la vía
+        text: En las autopistas con Televía se admite también un «sistema complementario». ¿Qué es?
+        answer: Otra forma de pago que ofrece la concesionaria
         wrong:
-          - text: Con la municipalidad de mi comuna
-            note: La municipalidad cobra el permiso de circulación, que no incluye peajes.
-          - text: Con Carabineros, antes de entrar
-            note: Carabineros fiscaliza, pero no vende ni autoriza pasadas.
-        explanation: El peaje lo cobra la concesionaria, y es ella la que ofrece alternativas para quien no tiene el dispositivo.
+          - text: Una pista con caseta para pagar en efectivo
+            note: En estas vías el cobro es electrónico, sin casetas.
+          - text: Una calle lateral gratuita, para autos sin TAG
+            note: No es otro camino, sino otra manera de pagar por el mismo.
+        explanation: El peaje lo cobra la concesionaria, y con ella se averiguan las alternativas al TAG, como el pase diario.
   - id: c7-entrar-autopista
     title: Entrar a una autopista
     rule: Iguala la velocidad del tránsito en la pista de aceleración y cede el paso a quienes van por la autopista; sin un espacio seguro, detente y espera.
@@ -146,12 +145,12 @@ concepts:
       - variation: 3
         situation: true
         text: Estás por incorporarte a una autopista donde el tránsito fluye a unos 90 km/h, dentro del límite. ¿A qué velocidad conviene dejar la pista de acceso?
-        answer: A una parecida a la de quienes ya circulan por ella
+        answer: A unos 90 km/h, para entrar ya con la velocidad ganada
         wrong:
-          - text: A unos 50 km/h, y acelerar una vez adentro
-            note: Entrar tan lento obliga a frenar a quienes vienen detrás.
-          - text: A una mayor, para quedar delante de ellos
-            note: No se trata de ganarles, sino de calzar en un espacio entre dos vehículos.
+          - text: A unos 70 km/h, para tener un margen de seguridad
+            note: Esa diferencia no da margen, sino que obliga a frenar a quienes vienen detrás.
+          - text: A unos 50 km/h, para acelerar una vez adentro
+            note: La velocidad se gana antes de entrar, en la pista de aceleración.
         explanation: La pista de aceleración existe para que iguales el ritmo antes de entrar. Así nadie tiene que frenar ni esquivarte.
   - id: c7-circular-autopista
     title: Uso de las pistas en autopista
@@ -161,33 +160,33 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Vas a 100 km/h por una autopista con máxima de 120 y acabas de sobrepasar a un camión. El camino está despejado. ¿Por dónde sigues?
-        answer: Vuelvo a la pista derecha
+        text: Vas a 100 km/h por una autopista de tres pistas, con máxima de 120. Acabas de sobrepasar a un camión y el camino está despejado. ¿Por cuál sigues?
+        answer: Por la derecha, hasta que deba sobrepasar de nuevo
         wrong:
-          - text: Por la izquierda, hasta que alguien me pida el paso
-            note: La pista izquierda se desocupa al terminar, sin esperar a que te la pidan.
-          - text: Por cualquiera, si voy a más de 90 km/h
-            note: No existe ese umbral. Si no vas sobrepasando, te toca la derecha.
-        explanation: La pista normal de circulación es la derecha. La izquierda se ocupa mientras dura el sobrepaso.
+          - text: Por la del centro, para evitar cambios de pista
+            note: Parece cómodo, pero si no vas sobrepasando te toca la derecha.
+          - text: Por cualquiera, mientras respete la máxima
+            note: Ir dentro del límite no te deja elegir pista. Las otras son para sobrepasar.
+        explanation: La pista normal de circulación es la derecha. Las demás se ocupan mientras dura el sobrepaso.
       - variation: 2
         situation: true
         text: Recién entraste a la autopista y más adelante va un bus algo más lento que tú. ¿Qué conviene hacer primero?
-        answer: Seguir por la derecha hasta acostumbrarme al ritmo del tránsito
+        answer: Quedarme un rato detrás de él, por la derecha
         wrong:
-          - text: Aprovechar el impulso y pasar directo a la pista izquierda
-            note: Todavía no calculas bien a qué velocidad vienen los de atrás.
-          - text: Hacerle un cambio de luces para que me deje espacio
-            note: El bus va por la pista que le corresponde y no tiene adónde correrse.
+          - text: Señalizar y sobrepasarlo, para no frenar a los de atrás
+            note: Todavía no calculas bien a qué velocidad vienen por la otra pista.
+          - text: Cambiarme a la izquierda, para dejar libre el acceso
+            note: Recién incorporado te corresponde la derecha, hasta habituarte al ritmo.
         explanation: Vienes de una vía más lenta y necesitas un rato para ajustar tu percepción. El sobrepaso viene después.
       - variation: 3
         situation: true
-        text: En la autopista alcanzas a una moto que va por la pista derecha, cargada hacia la berma. ¿Cuánto espacio lateral le dejas al sobrepasarla?
-        answer: El mismo que le dejaría a un auto
+        text: En la autopista vas a sobrepasar a una moto que va por la pista derecha. No hay viento. ¿Qué separación lateral debes dejarle, como mínimo?
+        answer: La misma que a un auto
         wrong:
           - text: La mitad que a un auto
             note: La moto es más angosta, pero también menos estable, y puede moverse dentro de su pista.
-          - text: El que quede sin salirme de la pista derecha
-            note: Compartir la pista la deja sin margen. Se la sobrepasa por la pista izquierda.
+          - text: El doble que a un auto
+            note: Puedes dejar más si hay espacio, pero no es el mínimo que se pide.
         explanation: Una moto se sobrepasa como cualquier vehículo, por la izquierda y con la misma separación que darías a un automóvil.
   - id: c7-ceguera-velocidad
     title: Acostumbrarse a la velocidad
@@ -217,13 +216,13 @@ concepts:
         explanation: Como cree ir más despacio, acepta una distancia que a su velocidad real no le alcanza para frenar.
       - variation: 3
         situation: true
-        text: Dejas la Ruta 5 y entras a Chillán. El velocímetro marca 50 km/h, pero sientes que el auto apenas avanza. ¿Qué está pasando?
-        answer: Mi percepción se habituó a ir rápido
+        text: Tras dos horas por la Ruta 5 entras a Chillán y reduces hasta que el velocímetro marca 50 km/h. ¿Qué sensación engañosa debes esperar?
+        answer: Que el auto apenas avanza
         wrong:
-          - text: El instrumento tarda un rato en ajustarse
-            note: El instrumento responde al instante y muy rara vez falla.
-          - text: Los neumáticos calientes alteran la lectura
-            note: El calor de los neumáticos no explica esa sensación.
+          - text: Que el auto sigue muy rápido
+            note: Ocurre al revés, porque tu referencia es la velocidad de la carretera.
+          - text: Que el auto acelera por su cuenta
+            note: El engaño va hacia el otro lado, y te tienta a acelerar.
         explanation: El que se equivoca es tu cuerpo, no el instrumento. Si aceleras hasta sentirte cómodo, quedarás sobre el límite.
   - id: c7-detenerse-autopista
     title: Detenerse en una autopista
@@ -233,22 +232,22 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Vas por la autopista y tu amiga te pide bajarse, porque vive junto a la próxima pasarela. ¿Dónde puedes dejarla?
-        answer: Solo fuera de la autopista y de sus accesos
+        text: Vas por la autopista y tu amiga te pide bajarse, porque vive junto a la próxima pasarela. ¿Cuál es el primer lugar donde puedes dejarla?
+        answer: Una calle vecina, después de la salida
         wrong:
-          - text: En la berma, con las intermitentes encendidas
+          - text: La berma, con las intermitentes encendidas
             note: Las intermitentes no convierten en emergencia la bajada de un pasajero.
-          - text: En el acceso, junto a la solera
+          - text: El acceso, donde el tránsito ya va despacio
             note: La prohibición de tomar o dejar personas incluye los accesos.
         explanation: En ninguna parte de una autopista se toman o dejan pasajeros. Tienes que salir de ella primero.
       - variation: 2
         situation: true
-        text: A media tarde, en la autopista, empiezas a bostezar y notas cansancio. ¿Dónde descansas?
-        answer: En un lugar seguro, después de tomar la siguiente salida
+        text: A media tarde, en la autopista, empiezas a bostezar y notas cansancio. La próxima salida está a 2 km. ¿Qué haces?
+        answer: Sigo hasta ella y descanso afuera
         wrong:
-          - text: En la berma, lo más lejos posible de las pistas
+          - text: Descanso ya en la berma, lejos de las pistas
             note: La berma es para emergencias, y estacionar en ella está prohibido.
-          - text: En la berma, junto a un teléfono SOS
+          - text: Descanso junto al primer teléfono SOS
             note: Ese lugar es para quien tiene una pana y necesita pedir ayuda.
         explanation: Un auto detenido en la berma queda expuesto al tránsito rápido. Para descansar se abandona la vía.
       - variation: 3
@@ -292,10 +291,10 @@ concepts:
         text: Tu salida es la próxima y ves aparecer la primera de estas señales. ¿Cómo deberías ir en ese momento?
         picture: sign-ID-2
         alt: Tres paneles azules que dicen 300 m, 200 m y 100 m, con tres, dos y una barra diagonal
-        answer: Ya ubicado en la pista derecha
+        answer: Ya ubicado en la pista de la derecha
         wrong:
-          - text: En cualquier pista, hasta la de una barra
-            note: A 100 m quedan unos tres segundos, muy poco para cambiar de pista con seguridad.
-          - text: Reduciendo la velocidad por la berma
-            note: Para reducir está la pista de desaceleración. Por la berma no se circula.
+          - text: Ya dentro de la pista de desaceleración
+            note: Esa pista todavía no empieza. Las balizas cuentan lo que falta para su inicio.
+          - text: Señalizando para dejar la pista izquierda
+            note: Quedan pocos segundos, y podrías no encontrar un espacio para cambiarte.
         explanation: A velocidad de autopista, 300 m pasan en unos diez segundos. El cambio a la derecha se hace antes, al leer los letreros de tu salida.

@@ -94,13 +94,13 @@ concepts:
         explanation: Se espera cerca del vehículo, pero fuera de la calzada y también de la berma, que es adonde va a dar quien se desvía.
       - variation: 2
         situation: true
-        text: Viajas sin acompañantes y una falla te deja en la berma de la autopista. Ya tienes puesto el chaleco. ¿Cómo te bajas?
-        answer: Por la puerta del copiloto
+        text: Viajas sin acompañantes y una falla te deja en la berma de la autopista, junto a un terreno despejado. Ya tienes puesto el chaleco. ¿Qué haces?
+        answer: Me bajo por la puerta del copiloto
         wrong:
-          - text: Por mi puerta, cuando no venga nadie
+          - text: Me bajo por mi puerta, cuando no venga nadie
             note: Quedarías de pie junto a la pista, donde un vehículo llega en segundos.
-          - text: No me bajo, porque ahí está prohibido
-            note: En una emergencia sí puedes bajar, y lo indicado es esperar fuera de la berma.
+          - text: No me bajo, y espero con el cinturón puesto
+            note: Eso queda para cuando afuera corres peligro. Aquí puedes esperar lejos de la berma.
         explanation: Todos salen por el lado derecho, también quien conduce. Así el auto queda entre tú y el tránsito.
       - variation: 3
         situation: true
@@ -140,12 +140,12 @@ concepts:
         explanation: Se baja únicamente cuando hacerlo no es riesgoso. Mientras tanto, la carrocería y el cinturón son tu protección.
       - variation: 3
         text: A Rodrigo se le detiene el auto en una pista de la autopista. Sabe que es un borne suelto y que lo aprieta en un minuto. ¿Debe arreglarlo ahí?
-        answer: No, ahí nunca se repara nada, por mínimo que sea
+        answer: No, aunque siga estorbando el tránsito
         wrong:
-          - text: Sí, con chaleco y luces de emergencia
+          - text: Sí, si usa chaleco y luces de emergencia
             note: Ser visible no basta cuando los demás no alcanzan a frenar.
-          - text: Sí, para despejar cuanto antes la pista
-            note: Despejarla es tarea de los servicios de emergencia, que pueden proteger el lugar.
+          - text: Sí, si antes pone el triángulo
+            note: En la calzada de una autopista no se pone el triángulo ni se repara nada.
         explanation: Un minuto de pie en la calzada es suficiente para un atropello. Hay que señalizar con las luces y esperar ayuda.
   - id: c7-entrar-tunel
     title: Antes de un túnel
@@ -158,12 +158,12 @@ concepts:
         text: Vas por la ciudad en un día de sol, con las luces apagadas, y ves esta señal. ¿Qué corresponde hacer?
         picture: sign-PE-5
         alt: Rombo amarillo con un arco negro bordeado de bloques
-        answer: Encender las luces desde ya
+        answer: Encender las luces bajas desde ya
         wrong:
-          - text: Encender las luces si adentro está oscuro
+          - text: Encender las bajas si adentro está oscuro
             note: Se encienden aunque el túnel tenga buena iluminación.
-          - text: Prepararse para un resalto
-            note: El resalto se dibuja como una loma baja. Este arco es la boca de un túnel.
+          - text: Encender las luces de emergencia
+            note: Dentro de un túnel, esas avisan de un taco o de una pana.
         explanation: La señal anuncia un túnel. Las luces se prenden antes de llegar a él, esté o no iluminado.
       - variation: 2
         text: ¿Por qué conviene encender las luces bastante antes de un túnel, y no justo al entrar?
@@ -211,8 +211,8 @@ concepts:
             note: Un taco no es motivo para bajarse. Afuera te expones al tránsito y a los gases.
         explanation: Con el auto detenido, el motor no hace más que contaminar el aire que todos respiran en el túnel.
       - variation: 3
-        text: En un taco dentro de un túnel, Luis enciende las luces de emergencia, se detiene casi tocando al auto de adelante y apaga el motor. ¿Qué hizo mal?
-        answer: Quedar tan cerca, aunque la fila no se mueva
+        text: En un taco dentro de un túnel, Luis enciende las luces de emergencia, se arrima al auto de adelante para acortar la fila y apaga el motor. ¿Qué hizo mal?
+        answer: Arrimarse al auto de adelante
         wrong:
           - text: Apagar el motor en plena calzada
             note: En un túnel, con la fila detenida, apagarlo es lo indicado.
@@ -236,13 +236,14 @@ concepts:
             note: Caminar junto al tránsito y con poca luz los expone a un atropello.
         explanation: Si no hay fuego, el lugar más protegido del túnel es el propio auto, con todos abrochados por si los chocan.
       - variation: 2
-        text: Dentro de un túnel, ¿por qué la asistencia se pide por el teléfono SOS y no por celular?
-        answer: Porque el celular no indica desde qué punto llamas
+        situation: true
+        text: Quedaste en pana en un espacio para emergencias de un túnel, al lado de un teléfono SOS. Tu celular tiene señal. ¿Cómo pides asistencia?
+        answer: Solo por el teléfono SOS que tengo cerca
         wrong:
-          - text: Porque el celular interfiere con los sensores
-            note: No hay tal interferencia. El problema es que no pueden ubicarte.
-          - text: Porque el celular puede inflamar los gases
-            note: El motivo no es un riesgo de incendio, sino la ubicación.
+          - text: Por celular, para no salir del auto
+            note: El celular no le indica a la central en qué punto del túnel estás.
+          - text: Por cualquiera de los dos, pues sirven igual
+            note: Únicamente el teléfono SOS muestra desde dónde llamas.
         explanation: Cada teléfono SOS corresponde a un lugar conocido del túnel, así que la ayuda sabe de inmediato adónde ir.
       - variation: 3
         situation: true
@@ -251,8 +252,8 @@ concepts:
         wrong:
           - text: Me detengo en mi pista y apago el motor
             note: Quedarse en la pista es para cuando el auto ya no se puede mover.
-          - text: Paro junto al primer teléfono SOS
-            note: Si puedes salir, no conviene dejar un obstáculo dentro del túnel.
+          - text: Me orillo y salgo del túnel a pie
+            note: Sin fuego no se abandona el auto. Caminar junto al tránsito te expone a un atropello.
         explanation: Un auto detenido es mucho más peligroso adentro que afuera. Mientras se mueva, la prioridad es sacarlo.
   - id: c7-incendio-en-tunel
     title: Incendio en un túnel

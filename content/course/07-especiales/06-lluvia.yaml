@@ -32,7 +32,9 @@ pages:
 
       En un auto sin ABS, un pisotón puede bloquear las ruedas. Una rueda que no gira se desliza como un patín y no obedece al volante.
 
-      > Si al frenar el auto empieza a patinar, **suelta el freno por completo**. Las ruedas necesitan volver a girar para agarrarse.
+      > Sin ABS, si el auto empieza a patinar sobre mojado, **suelta el freno por completo**. Las ruedas necesitan volver a girar para agarrarse. Después frena de nuevo, con más suavidad.
+
+      En seco basta aflojar un poco el pedal. Y con ABS las ruedas no se bloquean, así que en una emergencia se mantiene pisado.
   - key: aquaplaning
     title: Aquaplaning
     body: |
@@ -90,12 +92,12 @@ concepts:
       - variation: 3
         situation: true
         text: Empieza a chispear y, en la primera esquina, tu auto resbala al frenar aunque el suelo apenas está húmedo. ¿Qué lo explica?
-        answer: El agua se mezcló con polvo y aceite
+        answer: La calzada tenía polvo y aceite acumulados
         wrong:
-          - text: Los neumáticos flotaron sobre el agua
+          - text: Los neumáticos entraron en aquaplaning
             note: Para flotar hace falta una capa de agua, y aquí apenas hay humedad.
-          - text: El agua enfrió de golpe los frenos
-            note: Resbalar es un problema entre el neumático y el suelo, no de temperatura de los frenos.
+          - text: Los frenos se mojaron y perdieron fuerza
+            note: Unos frenos mojados frenan poco, pero no hacen resbalar las ruedas.
         explanation: Bastan unas gotas para convertir la suciedad del asfalto en un lubricante. Por eso se reduce la velocidad apenas empieza a llover.
   - id: c7-frenado-mojado
     title: Frenar con lluvia
@@ -118,19 +120,19 @@ concepts:
         text: Llueve, frenas de golpe en un auto sin ABS y sientes que empieza a patinar. ¿Qué haces con el pedal de freno?
         answer: Lo suelto por completo
         wrong:
-          - text: Lo mantengo pisado a fondo
+          - text: Lo mantengo igual, sin brusquedad
             note: Sin ABS, así las ruedas siguen bloqueadas y el auto sigue deslizándose.
-          - text: Lo mantengo y me ayudo con el freno de mano
-            note: El freno de mano bloquea las ruedas traseras y puede hacer girar el auto.
+          - text: Lo piso más, de a poco
+            note: Más presión no frena a unas ruedas que ya dejaron de girar.
         explanation: El auto patina porque las ruedas dejaron de girar. Al soltar el freno vuelven a rodar y recuperan la tracción.
       - variation: 3
         situation: true
         text: Bajo la lluvia, en un auto sin ABS, ves que el semáforo de la otra cuadra cambia a rojo. ¿Cómo frenas?
-        answer: Desde lejos, con pisadas cortas y progresivas
+        answer: Con varias pisadas cortas, suaves y progresivas
         wrong:
-          - text: Con una sola pisada, fuerte y sostenida
-            note: Una pisada fuerte puede bloquear las ruedas sobre el pavimento mojado.
-          - text: En neutro, para que el motor no empuje
+          - text: Fuerte al inicio, para secar los frenos
+            note: Una pisada fuerte puede bloquear las ruedas. Los frenos se secan con toques livianos.
+          - text: En neutro, con una presión suave
             note: El neutro no mejora el agarre y te quita la ayuda del motor para frenar.
         explanation: Con poca adherencia hay que pedirles poco a los neumáticos cada vez. Frenar de a poco evita el bloqueo.
   - id: c7-aquaplaning
@@ -141,12 +143,12 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: En pleno aguacero, en carretera, tu auto entra en aquaplaning. ¿Con qué mandos puedes contar mientras dura?
-        answer: Ni con la dirección ni con los frenos
+        text: En pleno aguacero, en carretera, tu auto con frenos ABS entra en aquaplaning. ¿Qué deja de obedecerte mientras dura?
+        answer: Tanto la dirección como los frenos
         wrong:
-          - text: Con la dirección, pero no con los frenos
+          - text: Los frenos, pero no la dirección
             note: Para doblar, las ruedas también necesitan tocar el pavimento.
-          - text: Con los frenos, siempre que sean ABS
+          - text: La dirección, pero no los frenos
             note: El ABS evita el bloqueo, pero no sirve si el neumático no toca el suelo.
         explanation: El auto va sobre una capa de agua, sin contacto con la calzada. Ningún mando actúa hasta que los neumáticos vuelven a apoyarse.
       - variation: 2
@@ -196,11 +198,11 @@ concepts:
         explanation: Los frenos están mojados. Unos toques suaves y repetidos los calientan y evaporan el agua.
       - variation: 3
         situation: true
-        text: No puedes esquivar un charco largo junto a la cuneta y lo pisarás solo con las ruedas derechas. Comparado con pisarlo con las cuatro, ¿cómo debes pasar?
-        answer: Aún más lento, pues el auto se desvía
+        text: Te acercas a un charco largo y poco profundo, sin nadie cerca a quien mojar. ¿En qué caso tienes que bajar más la velocidad?
+        answer: Si lo piso con las dos ruedas derechas
         wrong:
-          - text: Algo más rápido, pues dos ruedas van en seco
-            note: Justamente esa diferencia entre un lado y otro es la que desestabiliza.
-          - text: Igual, pues lo que importa es la profundidad
-            note: También importa que el agua frene un solo costado del auto.
+          - text: Si lo piso con las cuatro ruedas
+            note: También hay que ir lento, pero el agua frena parejo los dos costados.
+          - text: Si lo dejo pasar entre las ruedas
+            note: Así los neumáticos no lo tocan. Es una de las formas de esquivarlo.
         explanation: El agua retiene las ruedas de un lado mientras las otras siguen libres, y eso tira del auto hacia el charco.

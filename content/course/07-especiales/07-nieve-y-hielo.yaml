@@ -124,13 +124,13 @@ concepts:
             note: El freno se usa lo imprescindible, porque sobre nieve provoca derrapes.
         explanation: El motor retiene el auto sin bloquear las ruedas. El pedal queda para correcciones suaves y anticipadas.
       - variation: 3
-        text: ¿Por qué una cuesta con nieve se sube a velocidad sostenida, sin dejar que el auto pierda impulso?
-        answer: Porque al acelerar para recuperarlo pueden patinar las ruedas
+        text: Elena sube despacio una cuesta nevada, todo el tiempo en tercera y sin forzar el motor. A medio camino hace un alto para mirar lo que viene. ¿Cuál fue su error?
+        answer: Detenerse en plena pendiente
         wrong:
-          - text: Porque el motor se enfría y puede apagarse
-            note: El motor conserva su temperatura. Lo que escasea es la adherencia.
-          - text: Porque las cadenas se aflojan y se salen
-            note: Unas cadenas bien puestas no dependen de la velocidad.
+          - text: Elegir una marcha tan alta
+            note: Si el motor la acepta, una marcha alta hace que las ruedas patinen menos.
+          - text: Subir sin pasar cambios
+            note: Eso está bien, porque cada cambio da un tirón que puede romper la adherencia.
         explanation: Ganar velocidad exige más agarre que mantenerla. Y si el auto llega a detenerse, volver a partir es muy difícil.
   - id: c7-trayectoria-en-nieve
     title: Huellas y curvas con nieve
@@ -150,24 +150,24 @@ concepts:
         explanation: Las huellas marcan un paso ya abierto. Al seguirlas, cuida que el montículo central no golpee la parte baja del auto.
       - variation: 2
         situation: true
-        text: Entras algo rápido a una curva nevada y pisas el freno con el volante girado, en un auto sin ABS. ¿Qué es lo más probable?
-        answer: Que se bloqueen las ruedas delanteras
+        text: Te acercas a una curva nevada, en un auto sin ABS. ¿Cómo usas el freno?
+        answer: Con suavidad antes de entrar, y nada al girar
         wrong:
-          - text: Que el peso adelante mejore el giro
-            note: Sobre nieve no hay agarre suficiente para frenar y doblar a la vez.
-          - text: Que los frenos, por el frío, no respondan
-            note: Los frenos sí actúan. Lo que falta es agarre entre el neumático y el suelo.
+          - text: Apenas pisado, desde el inicio hasta la salida
+            note: Aun con poca presión, frenar con la dirección girada puede bloquear las ruedas delanteras.
+          - text: Con toques cortos, a medida que giro
+            note: Cada toque con el volante girado puede bloquear las ruedas delanteras.
         explanation: Las ruedas delanteras ya gastan su poco agarre en doblar. Por eso toda la velocidad se pierde antes de la curva.
       - variation: 3
         situation: true
-        text: Empiezan a caer los primeros copos y se derriten al tocar el asfalto, que sigue viéndose negro. ¿Cómo está la adherencia?
-        answer: Muy baja, porque se forma un barrillo con el polvo y el aceite
+        text: Empiezan a caer los primeros copos y se derriten al tocar el asfalto, que sigue viéndose negro. ¿A qué se parece el agarre que tienes?
+        answer: Al del comienzo de una lluvia
         wrong:
-          - text: Casi normal, hasta que la nieve cubra el asfalto
+          - text: Al que queda tras horas de lluvia
+            note: Ese pavimento ya está lavado. Aquí el polvo y el aceite siguen en la calzada.
+          - text: Al de un día frío y seco
             note: El peligro empieza antes de que el camino se ponga blanco.
-          - text: Muy baja, porque el frío desinfla los neumáticos
-            note: La causa está en el pavimento sucio y húmedo, no en la presión.
-        explanation: Los primeros copos actúan como las primeras gotas de lluvia. La conducción suave empieza en ese momento.
+        explanation: Los primeros copos forman con el polvo y el aceite un barrillo muy resbaloso. La conducción suave empieza en ese momento.
   - id: c7-ver-nevando
     title: Visibilidad con nieve
     rule: Mientras nieva, usa luces bajas y neblineros en vez de las altas, y limpia los vidrios con un líquido que lleve anticongelante.
@@ -186,22 +186,22 @@ concepts:
         explanation: La luz alta no atraviesa la cortina de copos y se devuelve hacia tus ojos. Conviene alumbrar bajo.
       - variation: 2
         situation: true
-        text: Con 5 grados bajo cero se te junta nieve en el parabrisas. El depósito del lavaparabrisas tiene agua de la llave. ¿Qué puede pasar si lo accionas?
-        answer: Que se forme una capa de hielo sobre el vidrio
+        text: Mañana subes a la cordillera, donde nevará con varios grados bajo cero. ¿Cómo preparas el depósito del lavaparabrisas?
+        answer: Le agrego anticongelante al líquido que lleva
         wrong:
-          - text: Que la nieve se derrita y veas mejor
-            note: Eso se logra cuando el líquido lleva anticongelante.
-          - text: Que el vidrio se trice por el frío
-            note: El riesgo no es que se rompa, sino que dejes de ver.
-        explanation: Bajo cero, el agua sola se congela al tocar el parabrisas. Antes de ir a la nieve hay que agregarle anticongelante.
+          - text: Lo vacío, porque nevando no debe usarse
+            note: Sí se usa, porque ayuda a derretir la nieve del vidrio.
+          - text: Lo lleno con agua destilada y tibia
+            note: El agua se enfría y se congela igual, aunque sea destilada.
+        explanation: Bajo cero, el agua sola se congela al tocar el parabrisas y forma una capa de hielo que te deja sin ver.
       - variation: 3
         text: ¿Cuál es el problema de usar luces altas durante una nevada nocturna, aunque el camino esté vacío?
         answer: Rebotan en los copos y te deslumbran
         wrong:
-          - text: Derriten la nieve, que se hiela en los focos
-            note: El problema no es el calor del foco, sino adónde va a parar su luz.
-          - text: Exigen demasiado a la batería con el frío
-            note: Con el motor andando, el consumo de las altas no es un problema.
+          - text: Dejan a oscuras las huellas más cercanas
+            note: El problema no es lo que dejan sin alumbrar, sino la luz que vuelve hacia ti.
+          - text: Impiden distinguir el hielo de la nieve
+            note: Su luz se devuelve antes, en los copos que van cayendo.
         explanation: Los copos forman una pantalla blanca delante del auto. Mientras más luz le mandas de frente, menos ves el camino.
   - id: c7-detectar-hielo
     title: Dónde aparece el hielo
@@ -268,11 +268,11 @@ concepts:
         explanation: Con tan poco agarre, cualquier acción brusca termina en un deslizamiento. Deja que el auto pierda velocidad solo.
       - variation: 3
         situation: true
-        text: La ruta amaneció escarchada. Tu acompañante dice que basta con dejar la misma distancia que un día de lluvia. ¿Tiene razón?
-        answer: No, frenar puede tomar varias veces más que sobre mojado
+        text: La ruta amaneció con hielo. Tu acompañante dice que basta contar con el triple de la distancia de frenado normal. ¿Tiene razón?
+        answer: No, puede necesitarse bastante más
         wrong:
-          - text: Sí, en ambos casos frenar toma cerca del doble
+          - text: No, alcanza con el doble, como con lluvia
             note: El doble es el mínimo con lluvia. Sobre hielo puede ser diez veces.
-          - text: Sí, mientras el auto tenga frenos ABS
-            note: El ABS no crea adherencia donde no la hay.
+          - text: Sí, si frenas suave y tienes ABS
+            note: Ni la suavidad ni el ABS crean adherencia donde no la hay.
         explanation: Sobre mojado la frenada es al menos el doble de la normal, y sobre hielo llega a diez veces. La distancia debe crecer en consecuencia.

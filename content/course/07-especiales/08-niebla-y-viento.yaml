@@ -63,16 +63,16 @@ concepts:
         explanation: Las bajas y los neblineros alumbran hacia el suelo, donde la luz sirve, y se encienden a la vez.
       - variation: 2
         text: Con niebla, ¿por qué se ve mejor con las luces bajas que con las altas?
-        answer: Porque apuntan al suelo y las gotas devuelven menos luz
+        answer: Porque su haz apunta hacia el suelo
         wrong:
           - text: Porque su color atraviesa mejor las gotas
             note: Ambas tienen el mismo color. Lo que cambia es hacia dónde apuntan.
-          - text: Porque su calor despeja la niebla cercana
-            note: Los focos no disipan la niebla.
+          - text: Porque su haz es más concentrado
+            note: No se trata de perforar la niebla, sino de no alumbrarla de frente.
         explanation: Las gotas en suspensión reflejan la luz como un espejo. Las altas les dan de frente y te devuelven una pared blanca.
       - variation: 3
         situation: true
-        text: Cruzaste una niebla cerrada con las luces bajas y todos los neblineros. Ahora queda una bruma ligera y te sigue otro auto. ¿Qué debes apagar?
+        text: Cruzaste una niebla cerrada con las luces bajas y el neblinero trasero. Ahora queda una bruma ligera y te sigue otro auto. ¿Qué debes apagar?
         answer: El neblinero trasero
         wrong:
           - text: Nada, mientras quede algo de bruma
@@ -98,24 +98,24 @@ concepts:
             note: El de adelante puede ir demasiado rápido para lo que se ve.
         explanation: Justo donde termina tu vista puede haber un obstáculo. Reacción y frenado tienen que caber en el tramo visible.
       - variation: 2
-        text: Hay niebla, pero no ha llovido. Aparte de que se ve menos, ¿qué otro motivo hay para ir más lento?
-        answer: El pavimento se humedece y resbala
+        text: Hay niebla, pero no ha llovido en días. Al elegir tu velocidad, ¿debes contar con menos agarre que de costumbre?
+        answer: Sí, igual que cuando empieza a llover
         wrong:
-          - text: El aire húmedo le quita fuerza al motor
-            note: El motor funciona igual. Lo que cambia es el agarre.
-          - text: Ninguno, mientras no llueva
-            note: La niebla moja la calzada aunque no caiga una gota de lluvia.
+          - text: Sí, pero solo con temperatura bajo cero
+            note: No hace falta que hiele. La humedad basta para que el pavimento resbale.
+          - text: No, lo que se pierde es visibilidad
+            note: La niebla también moja la calzada, aunque no caiga una gota de lluvia.
         explanation: La niebla deja el pavimento como al comienzo de una lluvia, así que la frenada se alarga justo cuando ves menos.
       - variation: 3
         situation: true
-        text: Con niebla ves unos 30 m, y a tu velocidad necesitas 50 m para detenerte. Llevas neblineros y vas bajo el límite. ¿Es adecuada esa velocidad?
-        answer: No, debo bajarla hasta poder parar en lo que veo
+        text: Con niebla ves unos 45 m. A tu velocidad recorres 17 m mientras reaccionas, y tu distancia de frenado es de 40 m. ¿Es adecuada esa velocidad?
+        answer: No, porque necesito más metros de los que veo
         wrong:
-          - text: Sí, si dejo tres segundos con el de adelante
-            note: Esos segundos no te protegen de un obstáculo quieto que aparece a 30 m.
-          - text: No, con niebla el máximo legal es 30 km/h
+          - text: Sí, porque mi frenado cabe en el tramo que veo
+            note: Falta sumar lo que avanzas antes de pisar el freno.
+          - text: No, porque con niebla el máximo legal es 30 km/h
             note: No existe un máximo fijo para la niebla. La medida es tu visibilidad.
-        explanation: Si algo aparece a 30 m, te faltarán 20 m para detenerte. Ni los neblineros ni el límite cambian esa cuenta.
+        explanation: Entre reacción y frenado necesitas 57 m. Si algo aparece a 45 m, te faltarán 12 m para detenerte.
   - id: c7-guiarse-en-niebla
     title: Orientarse en la niebla
     rule: En la niebla guíate por las líneas del pavimento, aléjate del vehículo de adelante y evita adelantar o detenerte en la calzada.
@@ -145,11 +145,11 @@ concepts:
       - variation: 3
         situation: true
         text: Con niebla, vas detrás de un camión lento y sus luces traseras empiezan a perderse de vista. ¿Qué haces?
-        answer: Dejo que aumente la distancia
+        answer: Lo dejo alejarse y sigo con las bajas
         wrong:
-          - text: Me acerco, para seguir usándolas de guía
+          - text: Me acerco con cuidado, para no perder la guía
             note: Acercarte te deja sin espacio si el camión frena.
-          - text: Pongo las altas para verlo
+          - text: Pongo las altas y conservo la distancia
             note: Las altas se reflejan en la niebla y verías todavía menos.
         explanation: Con niebla la distancia de seguridad se aumenta. Para orientarte tienes las demarcaciones, no las luces de otro.
   - id: c7-viento-lateral
