@@ -79,10 +79,10 @@ concepts:
         text: Participas en un siniestro con una persona lesionada. Además de detenerte, ¿qué te exige la ley?
         answer: Ayudar en lo posible y avisar a la policía
         wrong:
-          - text: Llevarla a un centro de salud y avisar a la policía
+          - text: Llevarla a una posta y avisar a la policía
             note: No se exige trasladarla, y moverla puede agravar sus lesiones.
-          - text: Ayudar en lo posible y avisar a tu aseguradora
-            note: El aviso obligatorio es a la autoridad policial más cercana.
+          - text: Llamar al SAMU y acompañarla al hospital
+            note: Llamar es una forma de ayudar, pero falta dar cuenta a la autoridad policial.
         explanation: Los tres deberes son detenerse, prestar la ayuda posible y dar cuenta a la autoridad. Buscan que la víctima reciba auxilio y que el hecho se investigue.
       - variation: 2
         situation: true
@@ -96,13 +96,13 @@ concepts:
         explanation: Llamar a la ambulancia es prestar ayuda, pero no reemplaza el aviso a la policía, aunque el error haya sido del ciclista.
       - variation: 3
         situation: true
-        text: Un conductor que no había bebido atropella a una persona, que fallece. Se asusta y huye sin avisar. ¿Hasta dónde puede llegar el castigo por la fuga?
-        answer: A cárcel efectiva y quedar sin licencia de por vida
+        text: Un conductor que no había bebido atropella a una persona, que fallece. Se asusta y huye sin avisar. ¿Cómo trata la ley esa fuga?
+        answer: Como un delito aparte del atropello
         wrong:
-          - text: A una multa y dos años sin licencia
-            note: La fuga es un delito y puede traer cárcel, aunque no haya alcohol.
-          - text: A cárcel efectiva y cinco años sin licencia
-            note: La inhabilidad para conducir puede ser de por vida.
+          - text: Como un delito, si el atropello fue su culpa
+            note: El deber de detenerse y avisar rige con culpa o sin ella.
+          - text: Como una infracción gravísima
+            note: Es más que una infracción, y puede traer cárcel aunque no haya alcohol.
         explanation: Huir se castiga por sí mismo, según la gravedad del resultado, hasta con inhabilidad perpetua y al menos un año de cárcel efectiva.
   - id: c9-solo-danos
     title: Siniestro sin personas lesionadas
@@ -206,9 +206,9 @@ concepts:
         text: Al llamar a emergencias por un siniestro, ¿qué debes informar además del lugar exacto?
         answer: La cantidad de vehículos y de víctimas
         wrong:
-          - text: El nombre y la edad de las víctimas
-            note: Averiguarlos retrasa la llamada y no cambia la ayuda que se envía.
-          - text: Las patentes y la causa del choque
+          - text: La edad y la previsión de las víctimas
+            note: Averiguarlas retrasa la llamada y no cambia la ayuda que se envía.
+          - text: La causa del choque y las patentes
             note: Eso servirá para la investigación, no para el rescate.
         explanation: Con esos datos la central decide cuántas ambulancias y equipos de rescate despachar.
   - id: c9-carga-peligrosa
@@ -234,11 +234,11 @@ concepts:
         text: Un camión con este rótulo volcó más adelante y te detienes a buena distancia. ¿Qué haces antes de llamar a emergencias?
         picture: c9-camion-rotulado
         alt: La parte trasera de un camión estanque, con un rombo rojo que muestra una llama
-        answer: Anotas desde ahí qué material indica
+        answer: Miras el rombo y anotas de qué material se trata
         wrong:
-          - text: Te acercas a ver si hay algún derrame
+          - text: Te acercas con cuidado a ver si hay un derrame
             note: Acercarte te expone a los vapores y a una explosión.
-          - text: Vas a la cabina y le apagas el motor
+          - text: Le apagas el motor, para prevenir un incendio
             note: Eso se hace en un choque común; con carga peligrosa debes mantener la distancia.
         explanation: El rombo avisa que la carga es peligrosa, en este caso inflamable. Si informas el material, los equipos llegan preparados para él.
       - variation: 3

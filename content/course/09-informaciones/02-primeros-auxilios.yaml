@@ -83,19 +83,19 @@ concepts:
         text: ¿En qué caso se justifica que saques de su auto a una persona herida antes de que llegue la ambulancia?
         answer: Si el motor empezó a incendiarse
         wrong:
-          - text: Si quedó en una postura muy dolorosa
-            note: El dolor puede indicar una lesión que empeoraría al moverla.
-          - text: Si la ayuda tardará más de media hora
-            note: La demora no es un peligro inminente; consulta al 131 qué hacer mientras tanto.
+          - text: Si respira, pero está inconsciente
+            note: Puede tener el cuello lesionado. Vigila su respiración donde está y consulta al 131.
+          - text: Si está en shock y la ayuda va a demorar
+            note: El shock se atiende donde está, con abrigo y conteniendo las hemorragias.
         explanation: Moverla puede agravar sus lesiones. Ese riesgo se acepta cuando quedarse donde está amenaza su vida de inmediato.
       - variation: 2
         situation: true
         text: Tras un choque, una pasajera herida conversa y se ve bastante bien. El auto quedó fuera de la calzada y la posta está a cinco cuadras. ¿Qué haces?
-        answer: La dejas donde está y esperas al equipo de salud
+        answer: La dejas sentada en el auto y esperas al equipo del SAMU
         wrong:
           - text: La llevas a la posta, despacio y recostada
             note: Un traslado sin autorización del equipo de salud puede dañarla, por corto que sea.
-          - text: La ayudas a bajar y la tiendes en la vereda
+          - text: La bajas sin doblarle el cuello y la tiendes abrigada
             note: Eso ya es moverla, y ahí no corre un peligro inminente.
         explanation: El aspecto de una persona no descarta lesiones graves. Sin un peligro inminente, quien decide moverla es el equipo de salud.
       - variation: 3
@@ -118,12 +118,12 @@ concepts:
       - variation: 1
         situation: true
         text: Un motociclista caído está consciente, dice que no le duele nada y te pide ayuda para sacarse el casco. ¿Qué haces?
-        answer: Le pides esperar con el casco puesto
+        answer: Le pides esperar a la ambulancia con él puesto
         wrong:
-          - text: Se lo sacas mientras le sujetas la nuca
-            note: Aun con cuidado puedes moverle el cuello y lesionarlo.
-          - text: Le dices que se lo saque él mismo
-            note: El cuello corre el mismo riesgo, lo saque quien lo saque.
+          - text: Se lo sacas mientras otra persona le sujeta el cuello
+            note: Aun entre dos pueden moverle el cuello y lesionarlo.
+          - text: Se lo sacas si mueve bien brazos y piernas
+            note: Que pueda moverse no descarta una lesión en el cuello.
         explanation: Que no sienta dolor no descarta un daño en el cuello. El casco lo retira el equipo de salud.
       - variation: 2
         text: ¿Cuál es el principal peligro de quitarle el casco a una persona que se accidentó en moto?
@@ -162,12 +162,12 @@ concepts:
         explanation: El abrigo ayuda a mitigar el shock. En cambio, a una persona lesionada no se le da de comer ni de beber por ningún motivo.
       - variation: 2
         text: ¿Qué medidas básicas ayudan a una persona lesionada que está en shock?
-        answer: Contener sus hemorragias y mantenerla abrigada
+        answer: Contener sus hemorragias y abrigarla
         wrong:
-          - text: Contener sus hemorragias y refrescarle la cara
+          - text: Contener sus hemorragias e hidratarla a sorbos
+            note: No debe beber nada, aunque haya perdido sangre.
+          - text: Soltarle la ropa y refrescarla con paños húmedos
             note: Necesita conservar el calor, aunque esté sudando.
-          - text: Sentarla, abrigarla y darle algo dulce
-            note: No hay que moverla ni darle de comer.
         explanation: El shock viene de la gravedad de las lesiones, no del susto. Evitar que pierda sangre y calor puede salvarle la vida.
       - variation: 3
         situation: true

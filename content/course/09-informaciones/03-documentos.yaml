@@ -140,13 +140,13 @@ concepts:
         explanation: El Registro Civil entrega las patentes y mantiene el Registro Nacional de Vehículos Motorizados, donde consta de quién es cada uno.
       - variation: 2
         situation: true
-        text: La automotora te ofrece llevarte hoy tu auto nuevo, sin placas, porque aún no llegan. ¿Cuánto tiempo puedes circular así?
-        answer: Ni un día, aunque lleves la factura
+        text: Compras un auto nuevo. ¿Quién debe encargarse de que tenga puestas sus placas patentes, y cuándo?
+        answer: La automotora, antes de la entrega
         wrong:
-          - text: Cinco días, si llevas la factura
+          - text: Tú, dentro de cinco días, portando la factura
             note: No existe un período de gracia con la factura.
-          - text: Un mes, si ya contrataste el SOAP
-            note: El seguro es otra obligación y no reemplaza a las placas.
+          - text: La automotora, dentro del primer mes
+            note: El auto no puede circular ni un día sin sus placas.
         explanation: La Ley Patente Cero Días obliga a entregar todo vehículo nuevo con sus placas instaladas.
       - variation: 3
         situation: true
@@ -175,14 +175,14 @@ concepts:
         explanation: Es un tributo por el vehículo. Lo cobra la Municipalidad y hay que renovarlo todos los años.
       - variation: 2
         situation: true
-        text: Vas a renovar el permiso de circulación con el SOAP recién contratado y la revisión técnica vencida. ¿Qué ocurre?
-        answer: No te lo dan hasta que apruebes la revisión
+        text: Vas a renovar el permiso de circulación de tu auto. ¿Qué debes tener vigente para que te lo den?
+        answer: La revisión técnica y el seguro obligatorio
         wrong:
-          - text: Te lo dan, con 30 días para hacer la revisión
-            note: La revisión debe estar vigente antes, no después.
-          - text: Te lo dan, pero pagas un recargo
-            note: El requisito no se puede reemplazar con un pago.
-        explanation: Para obtener el permiso hay que acreditar las dos cosas, revisión técnica vigente y seguro obligatorio.
+          - text: La revisión técnica y tu licencia
+            note: La licencia no es un requisito del permiso, y falta el SOAP.
+          - text: El seguro obligatorio y tu licencia
+            note: La licencia no es un requisito del permiso, y falta la revisión técnica.
+        explanation: El permiso es del vehículo, así que sus requisitos también lo son. Con la revisión vencida o sin SOAP no te lo entregan.
       - variation: 3
         situation: true
         text: En agosto compraste un auto particular usado, con patente terminada en 7 y los papeles al día. ¿En qué mes te toca pagar su próximo permiso de circulación?
@@ -212,12 +212,12 @@ concepts:
       - variation: 2
         situation: true
         text: Un peatón cruza con luz roja, no alcanzas a frenar y queda lesionado. ¿Lo cubre el SOAP de tu auto?
-        answer: Sí, aunque la culpa haya sido de él
+        answer: Sí, como a cualquier tercero afectado
         wrong:
           - text: No, porque no viajaba en tu vehículo
-            note: El seguro cubre también a cualquier tercero afectado.
-          - text: Solo si un juez declara que la culpa fue tuya
-            note: La cobertura no espera ni depende de un fallo judicial.
+            note: El seguro cubre también a quienes van fuera del vehículo.
+          - text: No, porque el siniestro lo provocó él
+            note: La cobertura no depende de quién tuvo la culpa.
         explanation: El SOAP protege a toda persona lesionada en un siniestro con el vehículo, sin atender a quién lo causó.
       - variation: 3
         text: ¿En cuál de estos casos NO sirve el SOAP?

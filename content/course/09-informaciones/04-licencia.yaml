@@ -97,9 +97,9 @@ concepts:
         answer: Tu residencia y tu escolaridad
         wrong:
           - text: Tu residencia y un curso de manejo
-            note: El curso es obligatorio para quien postula con 17 años.
-          - text: Tu escolaridad y un SOAP propio
-            note: El SOAP es un seguro del vehículo, no un requisito de quien postula.
+            note: El curso es obligatorio para quien postula con 17 años, y falta la escolaridad.
+          - text: Tu escolaridad y un curso de manejo
+            note: A tu edad el curso es voluntario, y falta demostrar que vives en la comuna.
         explanation: Debes demostrar que vives en la comuna y que tienes los estudios exigidos. Cada Municipalidad indica qué documentos acepta.
   - id: c9-repetir-examen
     title: Repetir un examen
@@ -163,12 +163,12 @@ concepts:
         explanation: La licencia retenida queda en manos de la justicia, y por eso es ella la que puede darte un documento de reemplazo.
       - variation: 3
         situation: true
-        text: Sales en auto a comprar pan y dejas la licencia, vigente, en casa. Llevas tu cédula y una fotocopia de la licencia. ¿Estás en regla?
-        answer: No, la fotocopia no reemplaza a la licencia
+        text: Para no perder tu licencia, que está vigente, la guardas en casa. Manejas con tu cédula y una fotocopia de la licencia legalizada ante notario. ¿Estás en regla?
+        answer: No, porque la cédula y la fotocopia no la reemplazan
         wrong:
           - text: Sí, porque pueden verificarla con tu RUT
             note: El deber no es tenerla registrada, sino llevarla contigo.
-          - text: Sí, si la fotocopia está legalizada
+          - text: Sí, porque una copia legalizada vale lo mismo
             note: Una copia no está entre los documentos que reemplazan a la licencia.
         explanation: La obligación de portarla vale para cualquier trayecto. Sus únicos reemplazos son los que se entregan cuando ha sido retenida.
   - id: c9-restricciones-licencia
@@ -179,14 +179,14 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Tu licencia indica uso de lentes y se te acaban de quebrar. Es de día, ves aceptablemente y la óptica queda a diez cuadras. ¿Puedes ir manejando?
-        answer: No, aunque el trayecto sea corto y con luz
+        text: Tu licencia te permite conducir hasta las 20:00. Están por dar las ocho, aún hay luz y te queda un cuarto de hora de viaje. ¿Qué opción tienes?
+        answer: Pasarle el volante a otra persona con licencia
         wrong:
-          - text: Sí, si llevas la receta y los lentes rotos
-            note: Ningún papel suspende una restricción de la licencia.
-          - text: Sí, porque solo se exigen de noche y en carretera
-            note: La exigencia de lentes rige a toda hora y en toda vía.
-        explanation: Tu licencia te autoriza a conducir con lentes. Sin ellos no cumples la condición con que te la dieron.
+          - text: Terminar el viaje, porque lo empezaste a tiempo
+            note: La restricción rige mientras conduces, no solo al partir.
+          - text: Seguir, si te acompaña alguien con 5 años de licencia
+            note: Ese acompañante es una exigencia para los 17 años, y no levanta una restricción.
+        explanation: Una restricción de horario, igual que la de usar lentes, se cumple en todo momento, por corto que sea el trayecto.
       - variation: 2
         text: ¿Cuál de estas condiciones puede traer una licencia restringida en Chile?
         answer: No salir de cierta zona

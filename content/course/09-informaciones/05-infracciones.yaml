@@ -129,14 +129,14 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Llevas cinco minutos sin avanzar en un taco de Américo Vespucio y quieres escribir que llegarás tarde. ¿Qué necesitas para poder tomar el celular?
-        answer: Salir del tránsito y parar en un lugar seguro
+        text: Llevas cinco minutos sin avanzar en un taco de Américo Vespucio. Pones neutro y freno de mano, y escribes en el celular que llegarás tarde. ¿Cómo lo trata la ley?
+        answer: Lo sanciona igual que en marcha
         wrong:
-          - text: Dejar el auto en neutro y con freno de mano
+          - text: Lo sanciona, pero como una falta menor
+            note: La infracción es gravísima, avance o no el auto.
+          - text: Lo permite, mientras la fila no se mueva
             note: Sigues en la circulación, así que para la ley sigues conduciendo.
-          - text: Apagar el motor y encender las luces de emergencia
-            note: Eso no convierte una pista con taco en un lugar de estacionamiento.
-        explanation: La prohibición vale también con el vehículo detenido en un taco, una luz roja o un PARE.
+        explanation: La prohibición vale también en un taco, una luz roja o un PARE. Para escribir tienes que salir del tránsito y parar en un lugar seguro.
       - variation: 2
         text: ¿Cuál de estas acciones queda fuera de la prohibición de la Ley No Chat?
         answer: Tocar la pantalla que el auto trae de fábrica
@@ -148,13 +148,13 @@ concepts:
         explanation: La ley se refiere a los aparatos que no vienen incorporados de fábrica. Aun así, la pantalla del auto también distrae y tu deber es atender al tránsito.
       - variation: 3
         situation: true
-        text: Vas a una dirección que no conoces y usarás el mapa del celular, puesto en un soporte. ¿Cuándo puedes escribir el destino?
-        answer: Solo con el auto estacionado
+        text: Antes de partir programaste la ruta en el mapa de tu celular y lo pusiste en un soporte. ¿Qué uso puedes darle en el camino?
+        answer: Solo oír las indicaciones que te va dando
         wrong:
-          - text: Mientras esperas en una luz roja
-            note: Esperar en un semáforo es parte de la conducción.
-          - text: Siempre que siga fijo en el soporte
-            note: Escribir en él es manipularlo, aunque no lo tengas en la mano.
+          - text: Oírlo, y corregir la ruta en una luz roja
+            note: Esperar en un semáforo es parte de la conducción, y tocarlo es manipularlo.
+          - text: Ninguno, porque no viene de fábrica
+            note: Lo prohibido es manipularlo. Escuchar sus instrucciones está permitido.
         explanation: La ruta se programa antes de partir, en un lugar seguro. En el camino puedes seguir las instrucciones por audio.
   - id: c9-manos-libres
     title: Qué es manos libres
@@ -184,13 +184,13 @@ concepts:
         explanation: Tener las manos desocupadas no basta. Sujetar el teléfono junto a la oreja, con lo que sea, no está permitido.
       - variation: 3
         situation: true
-        text: Con el celular en un soporte y conectado por Bluetooth, mantienes un dedo en la pantalla para grabar un audio mientras manejas. ¿Es un uso con manos libres?
-        answer: No, porque lo operas con la mano
+        text: Manejas con el celular en un soporte, conectado por Bluetooth. Tocas su pantalla para iniciar un audio y lo grabas con las dos manos al volante. ¿Cuenta como manos libres?
+        answer: No, porque igual tuviste que operarlo con un dedo
         wrong:
           - text: Sí, porque hablas en vez de escribir
             note: Enviar audios tocando el aparato está tan prohibido como escribir.
-          - text: Sí, porque está conectado al auto
-            note: La conexión no sirve de nada si igual tienes que tocar el teléfono.
+          - text: Sí, porque no lo sostienes en ningún momento
+            note: El soporte no sirve de nada si igual tienes que tocar el teléfono.
         explanation: Un sistema es de manos libres cuando las dos pueden quedarse en el volante todo el tiempo.
   - id: c9-gravisimas
     title: Infracciones gravísimas
@@ -337,8 +337,8 @@ concepts:
         wrong:
           - text: 45 días
             note: Ese es el tope cuando el exceso no pasa de 60 km/h, y aquí es de 75.
-          - text: 2 años
-            note: Ese es el plazo inicial por conducir en estado de ebriedad.
+          - text: 3 meses
+            note: Ese es el plazo inicial por conducir bajo la influencia del alcohol.
         explanation: Superar el límite en más de 60 km/h tiene una suspensión propia, mucho más larga que la de una infracción gravísima.
   - id: c9-suspension-licencia
     title: Suspensión de la licencia
@@ -359,11 +359,13 @@ concepts:
       - variation: 2
         situation: true
         text: En octubre te sancionaron por ir sin cinturón y en marzo siguiente, por no ceder el paso a un peatón. Pagaste las dos multas. ¿Qué pasa con tu licencia?
-        answer: Se suspende, por sumar dos graves en 12 meses
+        answer: Se suspende, por sumar dos faltas graves
         wrong:
-          - text: Nada, porque fueron en años distintos
+          - text: Se suspende, porque la segunda es gravísima
+            note: Negarle el paso a un peatón es grave, y por sí solo no la suspende.
+          - text: Se mantiene, porque fueron en años distintos
             note: Se cuentan 12 meses corridos, no el año calendario.
-          - text: Nada, mientras no cometas una tercera
+          - text: Se mantiene, hasta una tercera falta
             note: Bastan dos infracciones graves para la suspensión.
         explanation: Las infracciones quedan anotadas aunque pagues. Dos graves o gravísimas dentro de 12 meses suspenden la licencia por acumulación.
       - variation: 3
@@ -383,14 +385,14 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Un joven que se parece mucho a su hermano maneja con la licencia de este, auténtica y vigente, y la muestra en un control. ¿Qué comete al usarla?
-        answer: Un delito que puede llevarlo a la cárcel
+        text: Un joven extravió su licencia y maneja con la de su hermano, auténtica y vigente. En un control la muestra como propia. ¿Con qué conducta equipara eso la ley?
+        answer: Con manejar con una licencia falsa
         wrong:
-          - text: Una infracción gravísima, con multa
-            note: Eso sería conducir sin licencia; usar la de otra persona va más allá.
-          - text: Una infracción grave, porque no es falsa
-            note: Una licencia ajena se castiga igual que una falsa.
-        explanation: Conducir con la licencia de otra persona es un engaño a la autoridad, y la ley lo trata como delito.
+          - text: Con manejar sin haber obtenido licencia
+            note: Esa es una infracción gravísima; usar la de otra persona va más allá.
+          - text: Con manejar con una licencia de otra clase
+            note: Esa es una infracción grave, en la que nadie se hace pasar por otro.
+        explanation: Conducir con la licencia de otra persona es un delito que puede traer cárcel, aunque el documento sea auténtico.
       - variation: 2
         text: ¿Cuál de estas conductas se castiga con cárcel, aunque no cause ningún siniestro?
         answer: Circular con la patente de otro auto tuyo
@@ -401,12 +403,11 @@ concepts:
             note: Es una infracción grave.
         explanation: Usar una placa que corresponde a otro vehículo es un delito, igual que usar una falsa o adulterada. No importa quién sea el dueño.
       - variation: 3
-        situation: true
-        text: Un conocido piensa presentar un certificado de estudios falso para sacar la licencia. Si lo descubren, ¿qué es lo más serio que arriesga?
-        answer: Una condena de cárcel
+        text: Tres personas tienen una irregularidad con su licencia de conducir. ¿Cuál arriesga una pena de cárcel?
+        answer: La que la pidió con un certificado escolar falso
         wrong:
-          - text: Seis meses sin poder postular
-            note: Esa es la espera tras una segunda denegación, no el castigo por un fraude.
-          - text: Una multa de hasta 3 UTM
-            note: Ese es el tope de una infracción gravísima, y esto es un delito.
+          - text: La que maneja su auto hace años sin haberla sacado
+            note: Es una infracción gravísima, pero no un delito.
+          - text: La que maneja su auto con una que es para motos
+            note: Conducir con una licencia de otra clase es una infracción grave.
         explanation: Presentar certificados falsos para obtener la licencia es uno de los delitos de la Ley de Tránsito.

@@ -27,10 +27,12 @@ pages:
       Si oyes chirriar los neumáticos y el auto se desliza, las ruedas se bloquearon. Entonces:
 
       - **Afloja ligeramente** el pedal, lo justo para que vuelvan a girar y a agarrarse al pavimento.
-      - No lo sueltes del todo, porque dejarías de frenar.
+      - En seco no hace falta soltarlo del todo, y así sigues frenando.
       - No pises más fuerte, porque seguirías patinando.
 
       En cuanto las ruedas giran de nuevo recuperas la dirección, y puedes seguir frenando hasta detenerte.
+
+      > Con lluvia el agarre es mucho menor. Si el auto patina sobre mojado, suelta el freno por completo hasta que las ruedas vuelvan a girar.
   - key: falla-total
     title: Si te quedas sin frenos
     body: |
@@ -110,13 +112,13 @@ concepts:
         explanation: Sin ABS se empieza con energía y se va aliviando el pedal a medida que baja la velocidad, para que las ruedas no se bloqueen.
       - variation: 2
         situation: true
-        text: Frenas de golpe en una camioneta sin ABS. Los neumáticos chirrían y empiezas a deslizarte derecho. ¿Qué haces con el freno?
+        text: En pavimento seco, frenas de golpe en una camioneta sin ABS. Los neumáticos chirrían y empiezas a deslizarte derecho. ¿Qué haces con el pedal de freno?
         answer: Lo aflojas ligeramente
         wrong:
-          - text: Lo sueltas por completo
-            note: Las ruedas volverían a girar, pero dejarías de frenar.
           - text: Lo mantienes a fondo
             note: Sin ABS, las ruedas seguirían bloqueadas y patinando.
+          - text: Lo cambias por el freno de mano
+            note: El freno de mano puede bloquear las ruedas traseras y hacer girar la camioneta.
         explanation: Basta quitar un poco de presión para que las ruedas giren y recuperen la adherencia sin dejar de frenar.
       - variation: 3
         text: En una frenada fuerte sin ABS, ¿para qué se va aliviando el pedal a medida que el auto pierde velocidad?
@@ -154,13 +156,14 @@ concepts:
             note: Los cambios se bajan en secuencia, sin saltarse ninguno.
         explanation: Tras una bajada larga lo probable es un sobrecalentamiento. Los frenos necesitan enfriarse mientras el motor retiene el auto.
       - variation: 3
-        text: Si fallan los frenos y tienes que recurrir al freno de mano, ¿por qué no debes subirlo de un tirón?
-        answer: Porque puedes bloquear las ruedas y perder el control
+        situation: true
+        text: Te quedaste sin frenos. Ya bombeaste el pedal y bajaste los cambios, pero el auto sigue avanzando. ¿Cómo usas el freno de mano?
+        answer: De a poco, con el cambio puesto
         wrong:
-          - text: Porque puedes cortar su cable y quedarte sin nada
-            note: El peligro no está en el mecanismo, sino en que el auto patine.
-          - text: Porque anula el efecto del freno de motor
-            note: Los dos se suman; el motor sigue reteniendo el auto.
+          - text: De a poco, después de poner neutro
+            note: En neutro pierdes el freno de motor, que es lo que más te retiene.
+          - text: A fondo, sujetando firme el volante
+            note: Un tirón puede bloquear las ruedas, por firme que lleves el volante.
         explanation: Una rueda bloqueada pierde adherencia. Aplicado con suavidad y de a poco, el freno de mano quita velocidad sin hacerte patinar.
   - id: c9-ultimo-recurso
     title: Cuando nada detiene el auto
@@ -185,8 +188,8 @@ concepts:
         wrong:
           - text: Rozas la defensa de lado, con el motor apagado
             note: Al apagarlo podrías perder la dirección asistida en plena maniobra.
-          - text: Pones neutro y zigzagueas para perder velocidad
-            note: En neutro pierdes el freno de motor, y el zigzag puede volcarte.
+          - text: Te orillas sin tocar la defensa y apagas el motor
+            note: Así no alcanzas a parar, y además puedes perder la dirección asistida.
         explanation: Ante un peligro inminente, raspar el costado quita velocidad de a poco. El motor sigue andando para que conserves la dirección.
       - variation: 3
         text: Un auto baja sin frenos y ni los cambios ni el freno de mano lo detienen. El camino está despejado. ¿Cuál es el siguiente recurso?

@@ -118,7 +118,7 @@ concepts:
       - variation: 2
         situation: true
         text: Un amigo dice que en autopista contamina lo mismo a 120 que a 100 km/h, siempre que mantenga un ritmo parejo. En un mismo trayecto, ¿qué ocurre a 120?
-        answer: Emite más, aunque no varíe el ritmo
+        answer: Emite más, por el mayor consumo
         wrong:
           - text: Emite menos, porque llega antes
             note: El ahorro de tiempo no compensa el mayor consumo por kilómetro.
@@ -155,14 +155,14 @@ concepts:
         explanation: El humo azul delata un consumo anormal de aceite. Conviene revisarlo pronto, porque tiende a empeorar.
       - variation: 2
         situation: true
-        text: Una mañana helada en Coyhaique, tu auto echa vapor blanco al partir. A los diez minutos ya no sale nada. ¿Cuál es la causa más probable?
-        answer: La condensación, por el motor frío
+        text: Una mañana helada en Coyhaique, tu auto echa humo blanco al partir. Media hora después, con el motor caliente, sigue saliendo igual de espeso. ¿Cuál es la causa más probable?
+        answer: Una fuga de líquido refrigerante
         wrong:
-          - text: Una fuga de líquido refrigerante
-            note: En ese caso el humo blanco seguiría saliendo con el motor caliente.
-          - text: Un inyector que empieza a fallar
-            note: Los inyectores en mal estado producen humo negro.
-        explanation: El vapor blanco en frío suele ser agua condensada. Es señal de falla cuando continúa a la temperatura de trabajo.
+          - text: La condensación, por el frío
+            note: La condensación explica el vapor de los primeros minutos, con el motor frío.
+          - text: Un consumo anormal de aceite
+            note: El aceite quemado produce humo azul.
+        explanation: El vapor blanco en frío suele ser agua condensada. Si el humo continúa a la temperatura de trabajo, está entrando refrigerante al motor.
       - variation: 3
         text: ¿De qué color es el humo típico de un motor que tiene tapado el filtro de aire?
         answer: Negro
@@ -189,21 +189,21 @@ concepts:
         explanation: El cable acompaña a todo vehículo que se enchufa. Quedan fuera los híbridos que cargan su batería por sí mismos.
       - variation: 2
         situation: true
-        text: Tu auto eléctrico se quedó sin batería en la ruta y hay que remolcarlo. ¿Cómo debe hacerse?
-        answer: Según el procedimiento propio de ese modelo
+        text: Tu auto eléctrico se quedó sin batería en la ruta y viene una grúa. ¿Dónde puedes consultar cómo se remolca ese modelo?
+        answer: En el sitio web de la SEC
         wrong:
-          - text: En neutro, como un auto automático
-            note: No hay un método común; lo que sirve en un modelo puede dañar otro.
-          - text: Con su cable naranjo desconectado
-            note: Es la línea de alto voltaje, que no debes tocar por ningún motivo.
-        explanation: Cada vehículo eléctrico tiene sus propias instrucciones de remolque, que puedes consultar en el sitio de electromovilidad de la SEC.
+          - text: En la etiqueta de la luneta
+            note: La etiqueta avisa que el auto es eléctrico, pero no trae instrucciones.
+          - text: En su certificado de homologación
+            note: Ese documento acredita que cumple las normas de emisiones y de seguridad.
+        explanation: Cada vehículo eléctrico tiene su propio procedimiento de remolque. La Superintendencia de Electricidad y Combustibles los reúne en su sitio de electromovilidad.
       - variation: 3
         situation: true
         text: Compras un auto híbrido usado que no se enchufa. Le cambiaron la luneta y quedó sin su etiqueta verde. ¿Necesita una nueva?
-        answer: Sí, porque todo híbrido debe llevar esa etiqueta
+        answer: Sí, porque alerta a quienes ayuden en un choque
         wrong:
           - text: No, porque es para los autos que se enchufan
             note: Esa excepción vale para el cable de viaje; la etiqueta la llevan todos los híbridos.
-          - text: Sí, porque reemplaza a la revisión de gases
+          - text: Sí, porque acredita sus bajas emisiones
             note: La etiqueta identifica el tipo de vehículo y no sustituye ningún certificado.
         explanation: Eléctricos e híbridos deben ir identificados. En un siniestro, quienes ayudan sabrán así que no deben manipularlos.
