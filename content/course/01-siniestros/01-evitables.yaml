@@ -8,7 +8,7 @@ pages:
 
       ![Tres fichas de dominó, llamadas lluvia, apuro y celular, caen una sobre otra y terminan en un choque](c1-domino)
 
-      ¿Suerte? Bastaba con sacar una ficha. La palabra *accidente* hace pensar en algo casual, que nadie pudo ver venir. Por eso en Chile hablamos de **siniestros de tránsito**: aunque nadie los quiera, tienen causas conocidas, **se pueden prever y la mayoría se puede evitar**.
+      ¿Suerte? Bastaba con sacar una ficha. La palabra *accidente* hace pensar en algo casual, que nadie pudo ver venir. Por eso en Chile hablamos de **siniestros de tránsito**: aunque nadie los quiera, tienen causas conocidas, **se pueden prever y la mayoría se puede evitar**. El nombre recuerda, además, el daño que dejan y la responsabilidad de cada persona.
 
       Hay una prueba sencilla. Si fueran cosa del azar, tu riesgo dependería únicamente de cuántas horas pasas al volante. Pero no es así:
 
@@ -32,7 +32,7 @@ pages:
       2. **El alcohol** al volante.
       3. **Desobedecer las señales**: el PARE que se pasa despacito, la luz que «recién se puso roja».
 
-      Fíjate en lo que tienen en común. Ninguna se debe a que la persona ignore la norma o tenga poca destreza. Ninguna se arregla en un taller ni con pavimento nuevo. Son decisiones.
+      Fíjate en lo que tienen en común. Quien las comete suele conocer la norma, y ninguna se arregla en un taller ni con pavimento nuevo. Son decisiones.
 
       > Un auto en buen estado ayuda y un buen camino también. Pero lo que más baja tu riesgo es gratis: lo que tú decides en cada viaje.
   - key: salud-publica
@@ -79,20 +79,20 @@ concepts:
         text: En Chile se habla de «siniestros» de tránsito en vez de «accidentes». ¿Qué se quiere destacar con esa palabra?
         answer: Que se pueden prever y evitar
         wrong:
-          - text: Que dejan personas heridas o fallecidas
-            note: Un choque sin lesionados también es un siniestro; el nombre no depende de la gravedad.
+          - text: Que alguien los causa con intención
+            note: Casi nadie quiere chocar; es un siniestro porque tuvo causas que se podían anticipar.
           - text: Que los daños los cubre un seguro
             note: Las aseguradoras usan la misma palabra, pero aquí apunta a que no son hechos casuales.
         explanation: «Accidente» sugiere algo casual e impredecible. Los siniestros nacen de conductas y condiciones conocidas, así que la mayoría se puede evitar.
       - variation: 2
         situation: true
         text: Llueve en Temuco. Tu vecino maneja a la velocidad de siempre, patina en una curva y choca un poste, sin heridos. ¿Cómo se describe lo que le pasó?
-        answer: Fue un siniestro, porque podía anticipar el riesgo
+        answer: Como un siniestro, porque pudo preverlo
         wrong:
-          - text: Fue un accidente, porque no tuvo intención de chocar
+          - text: Como un accidente, porque fue sin querer
             note: Que no lo quisiera no lo vuelve casual; se sabe que con lluvia hay más choques.
-          - text: Fue un siniestro, porque dañó un bien público
-            note: El nombre no depende de qué se dañó, sino de que el hecho era previsible.
+          - text: Como un incidente, porque salió ileso
+            note: El nombre no depende de la gravedad; un choque sin lesionados también es un siniestro.
         explanation: La lluvia es un factor de riesgo conocido. Tu vecino no podía detenerla, pero sí adaptar su manera de conducir.
       - variation: 3
         situation: true
@@ -131,14 +131,14 @@ concepts:
         explanation: Imprudencia, alcohol y desobediencia a las señales tienen algo en común. Son decisiones de quien conduce.
       - variation: 3
         situation: true
-        text: Tu hermana cambió su auto viejo por uno nuevo y dice que así eliminó buena parte de su riesgo de chocar. ¿Qué pasa por alto?
-        answer: Que casi todos los choques incluyen el error de una persona
+        text: Tu hermana quiere bajar su riesgo de chocar y piensa en tres cambios. ¿Cuál apunta a una de las causas de mayor peso en Chile?
+        answer: Detenerse del todo en los PARE que hoy pasa despacio
         wrong:
-          - text: Que la mayoría de los choques se debe al estado de las vías
-            note: Un mal camino influye, pero lo que se repite en más del 90% de los casos es la falla humana.
-          - text: Que la mecánica explica cerca de la mitad de los choques
-            note: Explica mucho menos; más de 9 de cada 10 siniestros incluyen una falla humana.
-        explanation: Un auto nuevo falla menos, pero la mecánica nunca fue la causa principal. La imprudencia, el alcohol y las señales ignoradas no se arreglan cambiando de auto.
+          - text: Cambiar su auto antiguo por uno con mejores frenos
+            note: Un buen auto ayuda, pero más de 9 de cada 10 siniestros incluyen una falla humana.
+          - text: Preferir calles bien pavimentadas e iluminadas
+            note: Un mal camino influye, pero pesa mucho menos que las decisiones de quien conduce.
+        explanation: Pasar un PARE sin detenerse, aunque sea despacio, es desobedecer una señal. Esa conducta está entre las que más siniestros causan, junto con la imprudencia y el alcohol.
   - id: c1-salud-publica
     title: El tamaño del problema
     rule: Los siniestros son un problema prioritario de salud pública. En Chile matan a 4 o 5 personas al día, y su daño es mayor que el que muestran las cifras.
@@ -156,14 +156,14 @@ concepts:
         explanation: Son unas 1.600 muertes al año. Como ocurren de a poco y en distintos lugares, cuesta notar el tamaño del problema.
       - variation: 2
         situation: true
-        text: En una reunión de apoderados te preguntan qué tan serio es el tránsito para niñas y niños de 1 a 14 años en Chile. ¿Qué respondes?
-        answer: Es su primera causa de muerte
+        text: Preparas una charla para apoderados. En Chile, ¿qué lugar ocupa el tránsito entre las causas de muerte de niños (1 a 14 años) y de jóvenes (15 a 29)?
+        answer: El primero en niños y el segundo en jóvenes
         wrong:
-          - text: Es su segunda causa de muerte
-            note: Es la segunda entre los 15 y los 29 años; en la infancia ocupa el primer lugar.
-          - text: Es su tercera causa de muerte
-            note: Es más grave que eso; a esa edad ninguna otra causa cobra más vidas.
-        explanation: Entre 1 y 14 años, nada mata más que el tránsito. Es una de las razones para tratarlo como un problema de salud pública.
+          - text: El segundo en niños y el primero en jóvenes
+            note: Es al revés; entre los 15 y los 29 años lo supera el suicidio.
+          - text: El primero en niños y también en jóvenes
+            note: En Chile, entre los 15 y los 29 años es la segunda causa, después del suicidio.
+        explanation: El tránsito encabeza las causas de muerte en la infancia y va segundo en la juventud. Por eso se trata como un problema de salud pública.
       - variation: 3
         situation: true
         text: Un conocido tuyo no volverá a caminar después de un choque. ¿Cómo aparece su caso en las estadísticas de siniestros?
@@ -182,32 +182,32 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Un colega te dice que arriesgarse al volante es una decisión personal. ¿En qué caso tiene razón?
-        answer: Nunca, porque un siniestro le cuesta a toda la sociedad
+        text: Un colega maneja sin cinturón y sin pasajeros por un camino desierto. Dice que, si choca, el problema es suyo. ¿Qué le respondes?
+        answer: Que lo pagarían hasta quienes no lo conocen
         wrong:
-          - text: Cuando va sin pasajeros por un camino en que no hay nadie
-            note: Aunque choque solo, su rescate, su atención y su ausencia recaen en otras personas.
-          - text: Cuando tiene seguros que cubren todos los daños
+          - text: Que sería suyo y de su familia, nada más
+            note: Su familia sufriría, pero el rescate, el hospital y el trabajo perdido pesan sobre toda la sociedad.
+          - text: Que es así, si tiene sus seguros al día
             note: Un seguro no cubre todo; quedan el trabajo de los servicios públicos y el dolor de su gente.
         explanation: Todo siniestro mueve ambulancias, policías y hospitales, y golpea a una familia. Por eso el riesgo al volante no es un asunto privado.
       - variation: 2
         text: ¿Qué significa que conducir sea una «responsabilidad colectiva»?
-        answer: Que lo que decides al volante lo pagan también los demás
+        answer: Que los riesgos que tomas les cuestan también a otros
         wrong:
           - text: Que la culpa de un choque se reparte entre los involucrados
             note: No se trata de repartir culpas, sino de quiénes cargan con las consecuencias.
-          - text: Que a tus pasajeros los pueden multar por tus infracciones
-            note: La idea no habla de multas, sino del efecto de tus actos en toda la sociedad.
+          - text: Que a cada conductor le toca corregir a los demás
+            note: No te pide vigilar a nadie, sino hacerte cargo del efecto de tus actos en el resto.
         explanation: Si alguien se arriesga y sufre un siniestro, el resto lo paga de forma directa o indirecta, aunque no haya estado ahí.
       - variation: 3
         situation: true
-        text: Ves en las noticias que un conductor volcó solo en la Ruta 5 y pasará meses en rehabilitación. ¿Sobre quién recae el costo de ese siniestro?
-        answer: Sobre él, su familia y toda la ciudadanía
+        text: Tu vecina no tiene auto y nunca ha estado en un choque. ¿Qué tiene que ver ella con el costo de los siniestros del país?
+        answer: Lo comparte, de manera indirecta
         wrong:
-          - text: Solo sobre él, su familia y su aseguradora
-            note: Faltan la policía, los bomberos, los tribunales y el trabajo perdido, que pesan sobre todos.
-          - text: Sobre la concesionaria de la ruta
-            note: Aunque repare la vía, los costos de salud, administrativos y humanos van mucho más allá.
+          - text: Queda libre, gracias al seguro obligatorio
+            note: Ningún seguro absorbe todo; la policía, los tribunales y el trabajo perdido pesan sobre toda la ciudadanía.
+          - text: Lo comparte solo si se lesiona un familiar
+            note: No hace falta conocer a la víctima; los recursos que se gastan son de todos.
         explanation: Los siniestros le cuestan al país cerca del 2% del PIB. Es plata de todos que deja de ir a salud, educación o vivienda.
   - id: c1-tipos-de-costo
     title: Los costos de un siniestro

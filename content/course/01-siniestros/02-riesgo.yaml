@@ -120,11 +120,11 @@ concepts:
         situation: true
         text: Vas a recorrer esta calle. ¿En cuál de los tres tipos de lugar marcados ocurren más siniestros urbanos?
         picture: c1-tres-lugares
-        alt: Una calle vista desde arriba. El 1 marca unos autos estacionados; el 2, un cruce; el 3, un bus en su paradero
+        alt: Una calle vista desde arriba. El 1 marca dos autos en fila a mitad de cuadra; el 2, un cruce; el 3, un bus en su paradero
         answer: En el lugar 2
         wrong:
           - text: En el lugar 1
-            note: Los autos estacionados pueden tapar a un peatón, pero ahí no se concentra la mayoría de los siniestros.
+            note: A mitad de cuadra también hay choques, pero ahí casi todos avanzan en paralelo.
           - text: En el lugar 3
             note: Un paradero exige cuidado, pero suma menos siniestros que las intersecciones.
         explanation: En un cruce se cortan los caminos de vehículos y peatones. Ahí se produce la mayor parte de los siniestros de la ciudad.
@@ -140,11 +140,11 @@ concepts:
         explanation: Cada calle que atraviesa tu ruta es una intersección, el lugar donde ocurre la mayoría de los siniestros urbanos.
       - variation: 3
         text: Las intersecciones ocupan una parte pequeña de las calles. ¿Qué parte de los siniestros urbanos ocurre en ellas?
-        answer: La mayor parte
+        answer: Más de la mitad
         wrong:
-          - text: Cerca de un cuarto
-            note: Son muchos más; los cruces reúnen la mayoría de los siniestros urbanos.
-          - text: Cerca de un décimo
+          - text: Cerca de un tercio
+            note: Son bastantes más; los cruces reúnen la mayoría de los siniestros urbanos.
+          - text: Menos de un cuarto
             note: Eso se esperaría por el espacio que ocupan, pero el riesgo no se reparte parejo.
         explanation: En un cruce varias personas quieren usar el mismo espacio a la vez. Por eso un lugar tan chico concentra tantos choques.
   - id: c1-momentos-de-riesgo
@@ -177,11 +177,11 @@ concepts:
         explanation: La calle despejada invita a correr y a descuidarse. Sentirte a salvo no es lo mismo que estarlo.
       - variation: 3
         text: ¿En qué días es mayor la siniestralidad en Chile?
-        answer: En todos los fines de semana, sean largos o normales
+        answer: Los fines de semana, aunque no haya feriado
         wrong:
-          - text: En los fines de semana largos, pero no en los normales
+          - text: Los fines de semana, solo cuando son largos
             note: Los largos salen más en las noticias, pero el riesgo también sube en uno común.
-          - text: En los días hábiles, por los viajes al trabajo
+          - text: Los días hábiles, cuando todos van al trabajo
             note: Que haya más autos en la calle no los convierte en los días de mayor siniestralidad.
         explanation: No hace falta un feriado. Cualquier sábado o domingo es de más riesgo, igual que las noches y las madrugadas.
   - id: c1-jovenes
@@ -227,14 +227,14 @@ concepts:
     doublePoint: true
     questions:
       - variation: 1
-        text: Ninguno de estos autos alcanza a frenar. Comparado con el del auto A, ¿cuánto mayor es el riesgo de que el auto B mate al peatón?
+        text: Ninguno de estos autos alcanza a frenar. Al pasar del caso A al caso B, ¿por cuánto se multiplica el riesgo de que el peatón muera?
         picture: c1-dos-velocidades
         alt: El auto A va a 30 km/h y el auto B a 50 km/h. Cada uno tiene un peatón delante
-        answer: Unas 8 veces
+        answer: Por 8
         wrong:
-          - text: Unas 2 veces
+          - text: Por 2
             note: La velocidad ni siquiera se duplica, pero el riesgo crece mucho más rápido que ella.
-          - text: Unas 4 veces
+          - text: Por 4
             note: Todavía te quedas corto; el salto es el doble de eso.
         explanation: El cuerpo tolera un golpe hasta cierto punto. Entre 30 y 50 km/h se cruza ese límite, y la probabilidad de morir se multiplica por ocho.
       - variation: 2
@@ -242,18 +242,18 @@ concepts:
         text: Pasas junto a una feria a 48 km/h, dentro del límite urbano. Si atropellaras a alguien a esa velocidad, ¿qué probabilidad tendría de sobrevivir?
         answer: Menos del 50%
         wrong:
-          - text: Cerca del 70%
+          - text: Entre 60 y 70%
             note: Desde los 45 km/h ya sobrevive menos de la mitad.
           - text: Cerca del 90%
             note: Esa es la probabilidad a 30 km/h o menos.
         explanation: Ir dentro del límite no vuelve inofensivo un atropello. Donde hay gente a pie, la velocidad segura es bastante menor que la máxima.
       - variation: 3
         situation: true
-        text: Entras a una calle llena de gente en Valparaíso. ¿Hasta qué velocidad un peatón atropellado sobrevive 9 de cada 10 veces?
-        answer: Hasta 30 km/h
+        text: Entras a una calle llena de gente en Valparaíso. ¿Cuál es la velocidad más alta a la que un peatón atropellado todavía sobrevive 9 de cada 10 veces?
+        answer: 30 km/h
         wrong:
-          - text: Hasta 45 km/h
-            note: A 45 km/h sobrevive menos de la mitad.
-          - text: Hasta 50 km/h
-            note: Es el límite urbano, pero a esa velocidad el riesgo de morir es ocho veces el de 30 km/h.
+          - text: 15 km/h
+            note: Ir así de lento puede ser lo prudente, pero 9 de cada 10 sobreviven hasta los 30 km/h.
+          - text: 45 km/h
+            note: Está bajo el límite urbano, pero a esa velocidad sobrevive menos de la mitad.
         explanation: A 30 km/h o menos, el golpe casi siempre queda dentro de lo que el cuerpo resiste. Un poco más rápido, el riesgo se dispara.

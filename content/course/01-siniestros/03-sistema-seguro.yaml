@@ -25,7 +25,7 @@ pages:
     body: |
       ### Errar es humano
 
-      Hasta quien mejor conduce se distrae un segundo o calcula mal una curva. Antes se apostaba todo a corregir a las personas. El Sistema Seguro **da por hecho que los errores seguirán ocurriendo** y diseña vías y vehículos que guíen la conducta y perdonen la equivocación. Si en una curva los autos se salen, no se conforma con pedir más cuidado: cambia la curva o pone una barrera.
+      Hasta quien mejor conduce se distrae un segundo o calcula mal una curva. Antes se apostaba todo a corregir a las personas. El Sistema Seguro **da por hecho que los errores seguirán ocurriendo** y diseña vías y vehículos que guíen la conducta y perdonen la equivocación. Si en una curva los autos se salen, no se conforma con pedir más cuidado: cambia la curva, despeja la orilla o pone una barrera.
 
       ### El cuerpo tiene un límite
 
@@ -67,8 +67,8 @@ concepts:
         wrong:
           - text: El alcohol y las drogas al conducir
             note: Eso recuerda a la Ley Tolerancia Cero, que es otra cosa.
-          - text: Los errores y las distracciones
-            note: El enfoque da por hecho que las personas se equivocan.
+          - text: Los choques, por leves que sean
+            note: Busca prevenirlos, pero cuenta con que algunos ocurrirán; el cero es de muertes y lesiones graves.
         explanation: La Visión Cero sabe que habrá errores e incluso choques. Lo que no admite es que le cuesten a alguien la vida o la salud.
       - variation: 2
         situation: true
@@ -82,13 +82,13 @@ concepts:
         explanation: El éxito se mide en personas, no en cantidad de choques. Donde nadie muere ni queda grave, el sistema hizo su trabajo.
       - variation: 3
         situation: true
-        text: Oyes en la radio que, con cada vez más autos, «algunas muertes son el precio de moverse». ¿Qué responde a eso el Sistema Seguro?
-        answer: Que ese precio nunca es aceptable
+        text: Oyes en la radio que un conductor iba a exceso de velocidad, chocó con un poste y quedó grave. ¿Es su caso de los que la Visión Cero quiere llevar a cero?
+        answer: Sí, aunque sobreviva y la culpa haya sido suya
         wrong:
-          - text: Que es tolerable si la cifra baja año tras año
-            note: Bajar es un avance, pero el enfoque no da por tolerable ninguna cifra sobre cero.
-          - text: Que lo inaceptable es que mueran inocentes
-            note: No distingue entre culpables e inocentes; un error no debe pagarse con la vida.
+          - text: Sí, pero solo si fallece dentro de 48 horas
+            note: Ese plazo es para contar fallecidos; una lesión grave ya es inaceptable por sí misma.
+          - text: No, esa meta es para víctimas inocentes
+            note: El enfoque no distingue entre culpables e inocentes; una falta no debe costar la vida ni la salud.
         explanation: Es un principio ético y no un cálculo. El tránsito debe diseñarse y usarse de modo que nadie muera ni quede gravemente herido.
   - id: c1-errar-es-humano
     title: El error en el Sistema Seguro
@@ -108,22 +108,22 @@ concepts:
       - variation: 2
         situation: true
         text: En una curva cerca de tu casa, varios autos se han salido por calcular mal. ¿Qué propuesta refleja mejor el Sistema Seguro?
-        answer: Rehacer la curva para que salirse no sea fatal
+        answer: Retirar los postes de la orilla, por si otro se sale
         wrong:
           - text: Hacer una campaña que enseñe a tomar las curvas
             note: Apuesta a que la gente deje de equivocarse, y tarde o temprano alguien fallará.
-          - text: Fiscalizar a diario y multar a quien maneje mal
+          - text: Fiscalizar a diario y multar a quien la tome muy rápido
             note: Sancionar busca corregir a la persona, pero el próximo error seguirá siendo igual de grave.
-        explanation: El enfoque cuenta con que alguien volverá a calcular mal. En vez de confiar en corregirlo, reduce el riesgo del lugar.
+        explanation: El enfoque cuenta con que alguien volverá a calcular mal. En vez de confiar en corregirlo, cambia el lugar para que ese error no sea fatal.
       - variation: 3
         situation: true
         text: Un vecino te dice que las barreras de la autopista sobrarían si el examen de conducir fuera más exigente. Según el Sistema Seguro, ¿en qué falla su idea?
-        answer: En que hasta el conductor más prudente se equivoca
+        answer: En que los bien preparados también se equivocan
         wrong:
-          - text: En que además habría que subir las multas
-            note: Ni el examen más duro ni la multa más alta acaban con los errores.
-          - text: En que los autos se salen por fallas mecánicas
-            note: La mayoría de los siniestros viene de una equivocación, no de un desperfecto.
+          - text: En que la pericia llega con los años de práctica
+            note: La experiencia ayuda, pero no vuelve infalible a nadie.
+          - text: En que además haría falta fiscalizar mucho más
+            note: Ni el examen más duro ni el control más estricto acaban con los errores.
         explanation: Ninguna preparación vuelve infalible a una persona. La barrera está ahí para el día en que alguien falle.
   - id: c1-limite-del-cuerpo
     title: La medida del diseño seguro
@@ -132,25 +132,25 @@ concepts:
     page: errores-y-cuerpo
     questions:
       - variation: 1
-        text: En el Sistema Seguro, ¿qué fija el máximo de fuerza que puede admitirse en un choque?
-        answer: Lo que resiste el cuerpo de una persona
+        text: Uno de los cuatro principios del Sistema Seguro dice que las personas tenemos una capacidad limitada. ¿Para qué?
+        answer: Para soportar un impacto
         wrong:
-          - text: Lo que resiste la carrocería del auto
-            note: La carrocería puede quedar destruida; lo que importa es la fuerza que llega a las personas.
-          - text: Lo que resisten las barreras de la vía
-            note: Las barreras son un medio para proteger, no la medida del diseño.
+          - text: Para reaccionar a tiempo
+            note: Reaccionar toma su tiempo, pero este principio habla de la fuerza que aguanta el cuerpo.
+          - text: Para mantener la atención
+            note: Distraerse cabe en otro principio, el de que errar es humano.
         explanation: Huesos y órganos toleran un golpe hasta cierto punto. Vías, vehículos y velocidades se piensan para no superarlo.
       - variation: 2
         situation: true
-        text: Tu municipalidad dejó así una calle que antes era de 50 km/h. Si igual ocurre un atropello, ¿qué principio del Sistema Seguro explica que sea menos grave?
+        text: Tu municipalidad dejó así una calle que antes era de 50 km/h. Para el Sistema Seguro, ¿qué dato decide cuál es la velocidad segura ahí?
         picture: c1-calle-calmada
         alt: Una calle con el número 30 pintado en la calzada, un auto y personas en un paso de cebra
-        answer: El cuerpo tolera un golpe hasta cierta fuerza
+        answer: El golpe que puede resistir un peatón
         wrong:
-          - text: El peatón tiene la preferencia sobre los vehículos
-            note: La preferencia es una norma de tránsito; no es uno de los cuatro principios ni suaviza un golpe.
-          - text: Cada persona confía en que el resto cumple las normas
-            note: Ese es el principio de confianza, que no dice nada sobre la gravedad de un impacto.
+          - text: Los reflejos de un buen conductor
+            note: El enfoque no cuenta con que todos reaccionen bien; diseña para el día en que alguien falle.
+          - text: El ritmo al que ya circula la mayoría
+            note: La costumbre no dice si una persona sobreviviría a un atropello a esa velocidad.
         explanation: A 30 km/h la fuerza del atropello suele quedar bajo el límite de lo que el cuerpo resiste. El error ocurre, pero se sobrevive.
       - variation: 3
         situation: true
@@ -170,32 +170,32 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: En tu barrio, un conductor distraído cae a un canal sin barrera y la ambulancia tarda una hora. Para el Sistema Seguro, ¿a quiénes les tocaba evitar que muriera?
-        answer: A él, a los encargados de la vía y al servicio de rescate
+        text: En tu barrio, un conductor distraído cae a un canal sin barrera. Además de él y de los encargados de la vía, ¿quiénes entran en la responsabilidad compartida del Sistema Seguro?
+        answer: Quienes lo atienden tras la caída
         wrong:
-          - text: A él y a los encargados de la vía, pero no al rescate
-            note: Quienes atienden después del siniestro también son parte del sistema.
-          - text: Solo a él, que debía ir atento al camino
-            note: Su distracción cuenta, pero una barrera o un rescate rápido pudieron salvarlo.
+          - text: Quienes le aseguraron el auto
+            note: Un seguro paga gastos, pero no evita que alguien muera o quede grave.
+          - text: Quienes juzgan después el caso
+            note: Un tribunal establece culpas; este principio reparte la tarea de salvar a la persona.
         explanation: Evitar una muerte es tarea de quienes hacen y administran la vía, de quien la usa y de quienes llegan a socorrer.
       - variation: 2
         situation: true
-        text: Pasas a diario por un cruce mal diseñado, que la municipalidad no arregla. Según el Sistema Seguro, ¿de quién es la tarea de que ahí nadie salga herido?
-        answer: Tuya y de la municipalidad a la vez
+        text: Te distraes y chocas en un cruce mal diseñado, por el que pasas a diario. Según el Sistema Seguro, ¿qué ocurre con la responsabilidad de quien administra esa vía?
+        answer: Se mantiene, aunque el error fue tuyo
         wrong:
-          - text: Solo tuya, porque ya conoces el peligro
-            note: Debes cuidarte, pero eso no libera a quien administra la vía.
-          - text: De la municipalidad, hasta que lo arregle
+          - text: Pasa a ti, porque conocías el peligro
+            note: Debías ir atento, pero eso no libera a quien administra la vía.
+          - text: Reemplaza a la tuya, porque falló antes
             note: Un mal diseño no te libera de conducir con cuidado.
         explanation: Compartir la responsabilidad no es traspasarla. Cada parte conserva la suya, aunque la otra falle.
       - variation: 3
-        text: ¿Qué papel le da el Sistema Seguro a una empresa que fabrica autos?
-        answer: Comparte la tarea de que un choque no mate a nadie
+        text: Un auto sin defectos choca por un error de quien lo conduce. Para el Sistema Seguro, ¿hasta dónde llegaba la tarea de su fabricante?
+        answer: Hasta ayudar a que ese error no fuera mortal
         wrong:
-          - text: Responde solo cuando un defecto suyo causa el choque
-            note: Su parte va más allá; el auto debe proteger también cuando el error es de quien conduce.
-          - text: Traspasa su responsabilidad a quien compra el auto
-            note: La responsabilidad de quien usa el vehículo se suma a la del fabricante, no la reemplaza.
+          - text: Hasta entregarlo en perfecto estado
+            note: Su parte va más allá; el auto debe proteger también cuando la falla es de quien conduce.
+          - text: Hasta advertir los riesgos en el manual
+            note: Advertir no traspasa la responsabilidad; la de quien usa el auto se suma a la del fabricante.
         explanation: Quienes diseñan y construyen vehículos son parte del sistema, igual que quienes hacen las vías, las usan o atienden a las víctimas.
   - id: c1-capas-de-proteccion
     title: Cuando una parte falla
@@ -208,29 +208,29 @@ concepts:
         text: El conductor que iba delante de ti se durmió, terminó como ves y salió ileso. ¿Cómo evalúa este caso el Sistema Seguro?
         picture: c1-barrera
         alt: Un auto se desvió de su pista y quedó detenido contra una barrera, al borde de un río
-        answer: Funcionó, porque una parte cubrió la falla de otra
+        answer: Funcionó, aunque la conducta haya fallado
         wrong:
-          - text: Fracasó, porque no logró evitar que hubiera un choque
+          - text: Fracasó, porque no logró impedir el choque
             note: El sistema cuenta con que habrá choques; fracasa cuando alguien muere o queda grave.
-          - text: No le compete, porque la falla fue del conductor
-            note: Las personas son parte del sistema, que existe justamente para cubrir sus fallas.
+          - text: Fracasó, porque alguien manejó con sueño
+            note: Dormirse es una falla seria, pero el sistema existe justamente para que no cueste una vida.
         explanation: Falló la conducta, pero la vía siguió protegiendo. Para eso se refuerzan todas las partes a la vez.
       - variation: 2
-        text: Conductas, vías, vehículos y rescate son partes del tránsito. ¿Cuáles pide fortalecer el Sistema Seguro?
-        answer: Todas, porque cualquiera de ellas puede fallar
+        text: La conducta de las personas es la parte del tránsito que más falla. ¿Qué concluye de eso el Sistema Seguro?
+        answer: Que hay que reforzar también vías, autos y rescate
         wrong:
-          - text: Las conductas, porque causan casi todos los choques
-            note: Por mucho que mejoren, habrá errores, y entonces tienen que proteger las otras partes.
-          - text: Las vías, porque protegen a todos por igual
-            note: Una buena vía también puede fallar y necesita el respaldo de las demás partes.
+          - text: Que hay que concentrar los recursos en educar mejor
+            note: Por mucho que se eduque habrá errores, y entonces tienen que proteger las otras partes.
+          - text: Que hay que corregirla antes de invertir en lo demás
+            note: Nunca quedará corregida del todo; las partes se fortalecen a la vez.
         explanation: No se sabe qué parte fallará en el próximo siniestro. Si todas son fuertes, las que quedan siguen protegiendo.
       - variation: 3
         situation: true
         text: Viajas por una autopista con barreras, en un auto con frenado automático y seis airbags. En el Sistema Seguro, ¿para qué sirve tener tantas protecciones juntas?
-        answer: Para que quede alguna cuando otra no responda
+        answer: Para que quede alguna cuando otra falle
         wrong:
-          - text: Para viajar más rápido con el mismo riesgo
-            note: Si gastas en velocidad el margen que te dan, debilitas la capa que depende de ti.
-          - text: Para garantizar que no ocurra ningún choque
-            note: Barreras y airbags actúan cuando el choque ya ocurrió; nada garantiza evitarlo.
+          - text: Para que la seguridad ya no dependa de ti
+            note: Tu conducta sigue siendo una de las capas; las demás la respaldan, no la reemplazan.
+          - text: Para impedir que lleguen a ocurrir choques
+            note: Barreras y airbags actúan cuando el choque ya ocurrió.
         explanation: Las protecciones se respaldan entre sí. Ninguna es infalible ni reemplaza a las otras, y tu conducta es una de ellas.
