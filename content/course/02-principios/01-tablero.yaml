@@ -185,13 +185,13 @@ concepts:
         explanation: Sin lubricación, las piezas rozan entre sí y se dañan gravemente, aunque todavía no se oiga nada raro.
       - variation: 3
         situation: true
-        text: A Rodrigo se le enciende la luz del aceite. Para en la berma y espera la grúa con el motor andando, sin acelerar. ¿Actuó bien?
-        answer: No, porque las piezas del motor siguen rozando sin lubricación
+        text: A Rodrigo se le enciende la luz del aceite. Para en la berma y deja el motor andando unos minutos, sin acelerar, mientras pide una grúa. ¿Actuó bien?
+        answer: No, debía apagarlo apenas se detuvo
         wrong:
-          - text: Sí, porque el daño se produce solo cuando el auto avanza
-            note: Las piezas del motor se mueven mientras esté encendido, avance o no el auto.
-          - text: No, porque así se descarga la batería mientras espera
-            note: Con el motor andando la batería se carga; lo que peligra es el motor.
+          - text: Sí, así el motor se enfría de a poco
+            note: El problema no es el calor; mientras el motor ande, sus piezas rozan sin lubricación.
+          - text: No, debía acelerar suave para subir la presión
+            note: Acelerar no repara la falla y hace que las piezas rocen todavía más.
         explanation: No basta con detener el auto. Lo que hay que detener es el motor, porque se daña con cada vuelta que da sin aceite.
   - id: c2-carga-bateria
     title: Carga de la batería
@@ -208,8 +208,8 @@ concepts:
         wrong:
           - text: Se fundió el fusible de un accesorio
             note: Ese fusible deja sin corriente al accesorio, pero no afecta la carga.
-          - text: La batería terminó de cargarse
-            note: Cuando la carga es normal, el testigo va apagado.
+          - text: Se quemó una ampolleta de viraje
+            note: Eso acelera el destello de la flecha del intermitente, que es otro testigo.
         explanation: Con la correa poco tensa, el alternador genera menos electricidad y la batería pierde carga. De eso avisa este testigo.
       - variation: 2
         text: ¿Cómo se reparten el trabajo la batería y el alternador?
@@ -225,8 +225,8 @@ concepts:
         text: Una mañana helada en Coyhaique das contacto y el motor no parte. Tienes combustible. ¿Qué es lo más probable?
         answer: Que la batería esté descargada
         wrong:
-          - text: Que se haya congelado la gasolina
-            note: Una helada no congela la gasolina; a la que afecta es a una batería débil.
+          - text: Que se haya fundido un fusible
+            note: El fusible es la primera sospecha cuando falla un accesorio, no cuando el motor no parte.
           - text: Que le falte anticongelante al radiador
             note: Eso puede dañar el radiador, pero no es la causa habitual de que el motor no parta.
         explanation: Si el motor no parte, la primera sospecha es una batería descargada o desconectada. Con frío, la falta de carga se nota más.

@@ -44,7 +44,7 @@ pages:
       El monóxido puede entrar al auto de dos maneras:
 
       - Por un escape oxidado o roto. Un **ruido mucho más fuerte** de lo normal suele delatar roturas u hoyos en el silenciador.
-      - Por el **portaequipaje abierto**, por ejemplo cuando llevas un mueble que no cabe.
+      - Por el **portaequipaje abierto**, es decir, la maleta, por ejemplo cuando llevas un mueble que no cabe.
 
       Como no puedes detectarlo, el primer aviso te lo da el cuerpo: **dolor de cabeza y vómitos**. Es fácil confundirlos con un mareo de viaje.
 
@@ -142,21 +142,21 @@ concepts:
       - variation: 2
         situation: true
         text: Todo el verano rellenaste el refrigerante con pura agua destilada. Ahora el auto pasará una noche bajo cero en Farellones. ¿Qué riesgo corre?
-        answer: Que el hielo dañe el motor y el radiador
+        answer: Que se dañen el motor y el radiador
         wrong:
-          - text: Que el motor tarde más en calentarse, sin dañarse
-            note: El problema no es la demora, sino el agua que se congela adentro.
-          - text: Ninguno, porque el agua destilada nunca se congela
-            note: El agua destilada se congela como cualquier otra.
+          - text: Que le cueste partir, pero sin averiarse
+            note: El problema no es la partida, sino el agua que se congela adentro.
+          - text: Ninguno, si el nivel está en el máximo
+            note: El nivel no protege del hielo; lo que hace falta es suficiente anticongelante.
         explanation: Al rellenar solo con agua, el anticongelante queda muy diluido. Bajo cero, el agua se congela dentro del motor y del radiador y puede romperlos.
       - variation: 3
         text: ¿Por dónde circula el líquido refrigerante mientras el auto anda?
         answer: Por el bloque del motor y el radiador
         wrong:
-          - text: Por el bloque del motor y los frenos
-            note: Los frenos tienen su propio líquido, y el refrigerante no los enfría.
-          - text: Por el radiador y el tubo de escape
-            note: Por el escape solo salen los gases de la combustión.
+          - text: Por el radiador, sin entrar al motor
+            note: El calor se recoge dentro del motor, en unos canales de su bloque.
+          - text: Por las piezas móviles, junto con el aceite
+            note: El aceite va por otro circuito, el de lubricación, y no se mezcla con el refrigerante.
         explanation: El líquido recoge calor en los canales del motor y lo entrega en el radiador. Por eso son esas dos piezas las que se dañan si se congela.
   - id: c2-monoxido
     title: Gases de escape
@@ -177,21 +177,21 @@ concepts:
         explanation: Como no se ve ni se huele, el primer aviso son los síntomas de la intoxicación.
       - variation: 2
         situation: true
-        text: Llevas un mueble con el portaequipaje abierto. Al rato, a ti y a tu acompañante les duele la cabeza. ¿Qué hacen?
+        text: Llevas un mueble que no deja cerrar la maleta del auto. Al rato, a ti y a tu acompañante les duele la cabeza. ¿Qué hacen?
         answer: Paramos y nos bajamos del auto a respirar
         wrong:
           - text: Paramos y reposamos un rato en los asientos
             note: Dentro del auto seguirían respirando el gas acumulado.
           - text: Cerramos las ventanas y seguimos más despacio
-            note: El gas entra por el portaequipaje, y así quedaría encerrado.
-        explanation: Con el portaequipaje abierto pueden entrar gases de escape. A la menor señal de intoxicación hay que salir al aire fresco.
+            note: El gas entra por la maleta, y así quedaría encerrado.
+        explanation: Con la maleta abierta pueden entrar gases de escape. A la menor señal de intoxicación hay que salir al aire fresco.
       - variation: 3
         situation: true
         text: Desde hace días el tubo de escape de tu auto suena mucho más fuerte. Aparte del ruido, ¿qué riesgo hay?
-        answer: Que se filtre un gas venenoso al interior
+        answer: Que te intoxiques mientras manejas
         wrong:
-          - text: Que el motor se quede sin lubricación
-            note: El aceite no pasa por el escape, y su falta se avisa con un testigo.
-          - text: Que se derrame gasolina en la calzada
-            note: Por el escape salen gases, no el combustible del estanque.
+          - text: Que el motor se sobrecaliente
+            note: La temperatura depende del sistema de refrigeración, no del silenciador.
+          - text: Que haya una fuga de combustible
+            note: Por el escape salen gases, no la gasolina del estanque.
         explanation: Ese ruido suele indicar un silenciador roto o perforado. Por ahí puede escaparse monóxido de carbono hacia la cabina.

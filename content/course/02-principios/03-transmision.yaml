@@ -123,10 +123,10 @@ concepts:
         text: En una recta plana y sin viento, sin que toques el freno, el auto tiende a irse a la derecha. La presión de los neumáticos está bien. ¿Qué sospechas?
         answer: Un defecto en la dirección
         wrong:
-          - text: Un desgaste del embrague
-            note: El embrague transmite potencia y no desvía el auto.
-          - text: Una falta de líquido de frenos
-            note: Eso se notaría al frenar, no con el pedal suelto.
+          - text: Un mal balanceo de las ruedas
+            note: El desbalanceo se nota por vibraciones, no porque el auto se vaya de lado.
+          - text: Un desgaste de las pastillas
+            note: Las pastillas gastadas se notan al frenar, no con el pedal suelto.
         explanation: Irse de lado en terreno plano indica poco aire adelante o una falla de la dirección. Descartada la presión, queda la dirección.
   - id: c2-amortiguadores-sintomas
     title: Síntomas en la suspensión
@@ -190,11 +190,11 @@ concepts:
         explanation: En pavimento irregular, las ruedas mal amortiguadas pierden contacto con el suelo. La frenada se alarga y el ABS rinde menos.
       - variation: 3
         situation: true
-        text: Tu tío viajará de Santiago a Temuco con los amortiguadores malos. Dice que en un buen pavimento no influyen. ¿Qué le respondes?
-        answer: Que perderá estabilidad en las curvas y se cansará antes
+        text: Tu tío viajará de Santiago a Temuco, por buen pavimento, con los amortiguadores malos. Además de perder estabilidad, ¿qué puede esperar?
+        answer: Que la fatiga le llegue más temprano
         wrong:
-          - text: Que tiene razón, porque solo importan en el ripio
-            note: También en buen pavimento hay curvas, viento lateral y lluvia.
-          - text: Que debe compensarlos poniendo más aire a los neumáticos
-            note: El exceso de aire no amortigua nada y además quita adherencia.
+          - text: Que el volante se le ponga pesado
+            note: Eso apunta a la dirección o a poco aire en los neumáticos delanteros.
+          - text: Que el freno se sienta elástico
+            note: La frenada se alarga, pero un pedal elástico se debe a aire en el circuito.
         explanation: Con amortiguadores gastados el auto se balancea incluso en una buena carretera. Eso le resta estabilidad y adelanta la fatiga de quien conduce.

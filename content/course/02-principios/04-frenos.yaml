@@ -58,7 +58,7 @@ pages:
 
       ![Los testigos del freno de mano, de las pastillas gastadas y de falla del ABS](c2-testigos-frenos)
 
-      - **Freno de mano:** rojo, con un signo de exclamación. Si lo ves al partir, comprueba que lo soltaste del todo.
+      - **Freno de mano:** rojo, con un signo de exclamación. Si lo ves al partir, comprueba que lo soltaste del todo. Si aun así no se apaga, exige atención inmediata, como todo testigo rojo.
       - **Pastillas gastadas:** amarillo, con líneas entrecortadas a los lados.
       - **Falla del ABS:** amarillo, con esas tres letras. El auto frena, pero sin antibloqueo.
 
@@ -181,8 +181,8 @@ concepts:
         wrong:
           - text: Frenará mejor, porque el antibloqueo está activo
             note: El testigo amarillo avisa de una falla del sistema, no de que esté actuando.
-          - text: No frenará con el pedal hasta que lo reparen
-            note: Una falla del ABS no anula los frenos.
+          - text: Frenará solo con el freno de mano
+            note: Una falla del ABS no anula el freno de pedal.
         explanation: El testigo indica un error en el ABS. Los frenos siguen funcionando, pero como frenos convencionales.
   - id: c2-ruedas-bloqueadas
     title: Frenada sin ABS
@@ -234,8 +234,8 @@ concepts:
         wrong:
           - text: Que el servofreno no esté actuando
             note: Sin servofreno hay que pisar más fuerte, pero el pedal no se vuelve elástico.
-          - text: Que los frenos estén bien regulados
-            note: Un pedal en buen estado se siente rígido.
+          - text: Que las pastillas estén gastadas
+            note: Las pastillas gastadas se delatan con ruidos o con su testigo.
         explanation: El aire se comprime y el líquido no. Por eso, con aire en el circuito, el pedal cede en vez de afirmarse.
       - variation: 2
         situation: true
@@ -285,14 +285,14 @@ concepts:
         explanation: El líquido de frenos caduca aunque no se consuma. Cumplido el plazo, se reemplaza entero.
       - variation: 3
         situation: true
-        text: Cada dos semanas, Inés rellena el líquido de frenos. Bajo su auto, junto a una rueda, suele quedar una mancha. ¿Qué debería hacer?
-        answer: Llevarlo a revisar, porque puede tener una manguera agrietada
+        text: Cada dos semanas, Inés rellena el líquido de frenos. Bajo su auto, junto a una rueda, suele quedar una mancha. ¿Qué debe pedir primero en el taller?
+        answer: Que revisen el estado de las mangueras
         wrong:
-          - text: Rellenar con menos líquido, porque el depósito se rebalsa
-            note: Un rebalse no explica que el nivel vuelva a bajar cada vez.
-          - text: Frenar con más suavidad, porque así gastará menos líquido
-            note: El líquido no se gasta al frenar, ni suave ni fuerte.
-        explanation: Un nivel que baja y manchas en el suelo apuntan a una fuga. Con poco líquido, los frenos pueden fallar y causar un siniestro.
+          - text: Que cambien todo el líquido
+            note: Eso se hace cuando caduca; el nuevo se perdería por el mismo lugar.
+          - text: Que saquen el aire del circuito
+            note: Sacar el aire afirma un pedal elástico, pero no detiene una fuga.
+        explanation: Un nivel que baja y manchas en el suelo apuntan a una fuga, como la de una manguera agrietada. Con poco líquido, los frenos pueden fallar.
   - id: c2-testigos-frenos
     title: Testigos de los frenos
     rule: El círculo rojo con un signo de exclamación es el testigo del freno de mano; el amarillo entre líneas entrecortadas, el de pastillas gastadas.
@@ -354,8 +354,8 @@ concepts:
         text: ¿En cuál de estos casos se recomienda hacer una prueba de frenado a baja velocidad?
         answer: Al salir de un lavado de autos
         wrong:
-          - text: Al terminar de llenar el estanque
-            note: Cargar combustible no afecta los frenos.
+          - text: Al partir en un día muy caluroso
+            note: La prueba se aconseja con temperaturas bajo cero, no con calor.
           - text: Al salir de un taco prolongado
             note: En el taco los has usado todo el rato, y ya sabes cómo responden.
         explanation: El lavado deja agua en los frenos, igual que una calle inundada, y con humedad frenan menos.

@@ -159,12 +159,12 @@ concepts:
         explanation: El aire caliente marca de más. Si ajustas en caliente, cuando el neumático se enfría le falta presión.
       - variation: 2
         situation: true
-        text: En enero sales de vacaciones con el auto muy cargado, con cinco personas y el portaequipaje repleto. ¿Qué haces con la presión de los neumáticos?
-        answer: La subo levemente, para compensar el peso
+        text: En enero sales de vacaciones con el auto muy cargado, con cinco personas y la maleta repleta. ¿Qué haces con la presión de los neumáticos?
+        answer: La subo un poco, por el peso
         wrong:
-          - text: La bajo levemente, porque hará calor
+          - text: La bajo un poco, por el calor
             note: La presión no se cambia según la estación del año.
-          - text: La dejo igual, porque nunca se cambia
+          - text: La dejo igual que todo el año
             note: Se mantiene de una estación a otra, pero una carga muy pesada pide más aire.
         explanation: Una carga muy pesada aplasta los neumáticos, y un poco más de aire lo compensa. La época del año no cambia la presión.
       - variation: 3

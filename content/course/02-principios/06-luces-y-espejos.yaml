@@ -79,7 +79,7 @@ pages:
       - **Vidrios.** Limpios, igual que los focos y los espejos. Si están empañados, enciende el ventilador, orienta las salidas de aire y activa el desempañador de la luneta.
       - **Calzado.** Debe dejarte controlar bien los pedales.
       - **Puertas.** Bien cerradas. Si llevas niñas o niños, que vayan sujetos y no puedan abrirlas desde adentro.
-      - **Objetos.** Ninguno suelto: en una frenada brusca salen disparados y pueden herir a alguien.
+      - **Objetos.** Ninguno suelto: en una frenada brusca salen disparados y pueden herir a alguien. Guárdalos en la maleta.
 
       ### Lo que va siempre a bordo
 
@@ -155,13 +155,13 @@ concepts:
         explanation: Las luces bajas deben apuntar levemente hacia el suelo. Por eso, en la pared, su borde superior queda más abajo que los focos.
       - variation: 3
         situation: true
-        text: De noche, varios conductores que vienen de frente te hacen cambio de luces, aunque llevas las bajas y ambos focos encienden. ¿Qué revisas?
-        answer: La altura a la que apuntan los focos
+        text: De noche, varios conductores que vienen de frente se quejan de que los encandilas, aunque llevas las bajas. ¿Qué esperas encontrar al probarlas ante una pared?
+        answer: Que la luz llega más arriba que los focos
         wrong:
-          - text: La tensión de la correa del alternador
-            note: Una correa floja reduce la carga, pero no hace que encandiles.
-          - text: El fusible de las luces altas
-            note: Con ese fusible fundido las altas no encenderían, y no molestarías a nadie.
+          - text: Que la luz llega más abajo que los focos
+            note: Así deben quedar las luces bajas, y de ese modo no encandilan.
+          - text: Que la luz llega demasiado débil
+            note: Una luz débil te deja ver menos, pero no encandila a nadie.
         explanation: Unos focos mal regulados encandilan incluso con las luces bajas, y eso puede causar un siniestro.
   - id: c2-testigos-luces
     title: Testigos de las luces
@@ -268,13 +268,13 @@ concepts:
         explanation: El permiso para usarlos dura lo mismo que la mala visibilidad.
       - variation: 3
         situation: true
-        text: En noches despejadas, Andrea suma los neblineros a las luces bajas para ver mejor los hoyos de un camino rural. ¿Está permitido?
-        answer: No, solo se usan si el mal tiempo impide ver bien
+        text: De noche, con una llovizna fina, Andrea suma los neblineros a las luces bajas para distinguir los hoyos de un camino rural. ¿Está permitido?
+        answer: No, porque la visibilidad no está muy reducida
         wrong:
-          - text: Sí, porque el camino no tiene alumbrado público
-            note: La falta de alumbrado no autoriza los neblineros.
-          - text: Sí, porque los lleva junto con las luces bajas
-            note: Combinarlos con las bajas no cambia la regla.
+          - text: No, porque se reservan para cuando hay niebla
+            note: También se permiten con una lluvia torrencial; lo que decide es cuánto se alcanza a ver.
+          - text: Sí, porque con lluvia dan más seguridad
+            note: Una llovizna no basta; la lluvia debe ser tan fuerte que impida ver bien.
         explanation: Los neblineros no son un refuerzo para la noche. Sin niebla ni lluvia torrencial deben ir apagados.
   - id: c2-limites-espejos
     title: Límites de los espejos
@@ -309,10 +309,10 @@ concepts:
         text: Felipe reguló con cuidado sus tres espejos. Para salir de donde está estacionado, señaliza, los mira, no ve a nadie y parte. ¿Qué le faltó?
         answer: Girar la cabeza, porque siempre quedan zonas sin cubrir
         wrong:
-          - text: Abrir más los espejos, hasta eliminar los puntos ciegos
+          - text: Abrir más los espejos, para no tener puntos ciegos
             note: Ninguna regulación elimina por completo los puntos ciegos.
-          - text: Nada, porque tres espejos cubren todo el entorno
-            note: Aun con los tres bien regulados, un ciclista puede quedar oculto.
+          - text: Repasar el espejo interior, que es el más fiel
+            note: Lo que está en un punto ciego no aparece en ningún espejo, por más que lo mire.
         explanation: Los puntos ciegos se revisan mirando directamente, y hay que hacerlo antes de poner el auto en movimiento.
   - id: c2-antes-de-partir
     title: Preparar el puesto de conducción
@@ -332,18 +332,18 @@ concepts:
         explanation: Una flexión ligera te deja girar el volante con soltura sin despegar la espalda del respaldo.
       - variation: 2
         situation: true
-        text: Estás regulando los espejos laterales. ¿Qué debe ocupar la mayor parte de la imagen?
-        answer: La calzada y los vehículos que vienen detrás
+        text: Estás regulando los espejos laterales. ¿Qué deben mostrarte?
+        answer: Toda la calzada que puedan abarcar
         wrong:
-          - text: El costado de tu auto, como referencia
+          - text: Mitad calzada y mitad tu propio auto
             note: Lo que ocupa tu carrocería se lo quita a la vista del tránsito.
-          - text: La rueda trasera y la solera
+          - text: La rueda trasera y el borde de la pista
             note: Con el espejo apuntando al suelo no ves quién se acerca.
         explanation: Los espejos están para ver el tránsito. Mientras más calzada abarquen, menos queda fuera de tu vista.
       - variation: 3
         situation: true
         text: Vas a llevar una caja de herramientas pequeña y pesada a pocas cuadras. ¿Dónde la pones?
-        answer: En el portaequipaje cerrado
+        answer: En la maleta, aunque no la vea
         wrong:
           - text: En el asiento trasero, lejos de mí
             note: En una frenada saldría lanzada hacia quienes van adelante.

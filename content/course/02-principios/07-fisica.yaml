@@ -314,7 +314,7 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Cargas varios sacos de cemento en el portaequipaje trasero. ¿Qué cambio debes esperar en las curvas?
+        text: Cargas varios sacos de cemento atrás, en la maleta del auto. ¿Qué cambio debes esperar en las curvas?
         answer: Que el auto gire más de lo acostumbrado
         wrong:
           - text: Que el auto gire menos de lo acostumbrado
@@ -371,8 +371,8 @@ concepts:
         text: Arriendas una camioneta con tracción en las cuatro ruedas para recorrer la Carretera Austral. ¿Qué ventaja te da esa tracción?
         answer: Avanzar mejor por superficies difíciles
         wrong:
-          - text: Frenar en menos metros sobre el asfalto
+          - text: Frenar en menos metros en asfalto
             note: Todos los autos frenan con las cuatro ruedas, sea cual sea su tracción.
-          - text: Anular la fuerza centrífuga en las curvas
+          - text: Doblar con menos fuerza centrífuga
             note: Esa fuerza depende de la velocidad y de la curva, no de la tracción.
         explanation: Empujar con las cuatro ruedas ayuda en barro, nieve o ripio. En lo demás, se comporta como cualquier vehículo.

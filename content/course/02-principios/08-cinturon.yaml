@@ -96,24 +96,24 @@ concepts:
         explanation: En los vehículos con año de fabricación 2002 o posterior, quienes van atrás deben usar cinturón.
       - variation: 2
         situation: true
-        text: Un amigo se sienta detrás de ti y no se abrocha. Dice que el riesgo es suyo. Tú llevas cinturón. En un choque frontal, ¿a quién puede dañar su decisión?
-        answer: A él y a mí, aunque yo lleve cinturón
+        text: Un amigo se sienta detrás de ti y no se abrocha. Dice que el riesgo es suyo. Tú llevas cinturón. En un choque frontal, ¿a qué te expone?
+        answer: A un golpe por la espalda que puede ser mortal
         wrong:
-          - text: Solo a él, porque a mí me protege el respaldo
+          - text: A un golpe leve, amortiguado por el respaldo
             note: El respaldo no contiene a un adulto lanzado hacia adelante.
-          - text: A él, y a mí si el auto no tiene airbag
+          - text: A un golpe grave, solo si falla mi airbag
             note: El airbag frontal no te protege de un golpe que llega por la espalda.
         explanation: Quien va suelto atrás sale disparado contra los asientos delanteros y puede causar lesiones mortales a sus ocupantes.
       - variation: 3
         situation: true
-        text: Tu auto es de 2015 y atrás tiene tres cinturones. Cuatro amigas adultas quieren ir atrás unas cuadras. ¿Qué haces?
-        answer: Llevo atrás solo a tres de ellas
+        text: Tu auto es de 2005 y llevas atrás a dos amigas adultas, por unas cuadras dentro de la ciudad. ¿Es obligatorio que cada una use un cinturón?
+        answer: Sí, por el año de fabricación del vehículo
         wrong:
-          - text: Pido que dos compartan un cinturón
-            note: Un cinturón nunca debe sujetar a dos personas.
-          - text: Las llevo despacio, sin salir de la ciudad
-            note: El cinturón trasero es igual de obligatorio en la ciudad y a baja velocidad.
-        explanation: En un auto de ese año todas deben ir con cinturón, y cada cinturón sirve para una sola persona.
+          - text: Sí, igual que en un vehículo de cualquier año
+            note: Conviene usarlo siempre, pero atrás se exige en los fabricados en 2002 o después.
+          - text: No, en un vehículo de ese año es opcional
+            note: La obligación parte con los fabricados en 2002, y rige también en viajes cortos.
+        explanation: Desde el año de fabricación 2002, quienes van atrás deben abrocharse. Cada cinturón sirve para una sola persona.
   - id: c2-banda-toracica
     title: Banda torácica
     rule: La banda diagonal pasa sobre la clavícula, entre el cuello y el hombro, y baja por el centro del pecho.
@@ -135,12 +135,12 @@ concepts:
       - variation: 2
         situation: true
         text: Como el cinturón le roza el cuello, Daniela corre la banda diagonal hasta la punta del hombro. ¿Qué arriesga en un choque?
-        answer: Que la banda se salga y casi no la sujete
+        answer: Que la banda resbale y casi no la sujete
         wrong:
-          - text: Que la banda se trabe y no pueda soltarla
-            note: La posición de la banda no afecta el cierre.
-          - text: Nada, mientras la banda siga tensa
-            note: Aunque esté tensa, en el hombro no tiene dónde afirmarse.
+          - text: Que la banda le lesione la garganta
+            note: Ese es el riesgo de llevarla sobre el cuello.
+          - text: Que la banda la apriete demasiado
+            note: Ocurre lo contrario, porque en el hombro no tiene dónde afirmarse.
         explanation: Desde el hombro, la banda se desliza hacia afuera y su eficacia queda al mínimo. Su lugar es la clavícula.
       - variation: 3
         situation: true
@@ -161,7 +161,7 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Tu acompañante se abrochó así. ¿Qué debe corregir?
+        text: Tu hermano se abrochó así para manejar. ¿Qué debe corregir?
         picture: c2-cinturon-pasajero
         alt: Una persona con la banda diagonal entre el cuello y el hombro, y la banda inferior a la altura del ombligo
         answer: Bajar la banda inferior hasta las caderas
@@ -174,23 +174,23 @@ concepts:
       - variation: 2
         situation: true
         text: Tu hermana tiene siete meses de embarazo y va a viajar contigo. ¿Cómo debe ir?
-        answer: Con ambas bandas, la inferior bajo el vientre
+        answer: Con la banda inferior por debajo del vientre
         wrong:
-          - text: Con ambas bandas, la inferior floja sobre el vientre
+          - text: Con la banda inferior floja, sobre el vientre
             note: Sobre el vientre, y más si va floja, la banda puede causar lesiones graves.
-          - text: Solo con la banda diagonal, sin la inferior
+          - text: Con un cojín entre la banda inferior y el vientre
+            note: El cojín deja holgura, y la fuerza del choque llega igual al vientre.
+          - text: Con la banda diagonal, pero sin la inferior
             note: El cinturón protege con sus dos bandas, también en el embarazo.
-          - text: Sin cinturón, en el asiento trasero
-            note: Sin cinturón, el riesgo para ella y para el bebé es mayor en cualquier asiento.
         explanation: El embarazo no cambia la regla. Con la banda sobre las caderas, la fuerza la reciben los huesos y no el vientre.
       - variation: 3
         text: ¿Qué puede pasar en un choque si llevas la banda inferior del cinturón, bien tensa, a la altura del ombligo?
-        answer: Que te cause lesiones internas graves
+        answer: Que te cause lesiones internas
         wrong:
           - text: Que te cause un latigazo cervical
             note: El latigazo tiene que ver con el apoya cabezas, no con esta banda.
-          - text: Que te sujete mejor, por ir al centro del cuerpo
-            note: Ahí no hay hueso que resista la fuerza del choque.
+          - text: Que te fracture las caderas
+            note: A esa altura no se apoya en las caderas, que son justamente las que resisten la carga.
         explanation: En el abdomen, la banda se hunde contra los órganos. Los huesos de la cadera, en cambio, soportan esa carga.
   - id: c2-cinturon-cenido
     title: Ajuste y estado del cinturón
@@ -251,22 +251,22 @@ concepts:
       - variation: 2
         situation: true
         text: Una mañana de invierno en Punta Arenas te subes al auto con una parka muy gruesa. ¿Cómo te protege mejor el cinturón?
-        answer: Si me saco la parka antes de abrocharlo
+        answer: Si me saco la parka para abrocharlo
         wrong:
-          - text: Si lo abrocho sobre la parka, que amortigua
-            note: El relleno se aplasta en el choque y deja el cinturón flojo.
-          - text: Si subo la banda inferior hasta la cintura
+          - text: Si lo tenso bien por encima de la parka
+            note: Aunque parezca tenso, el relleno se aplasta en el choque y deja el cinturón flojo.
+          - text: Si subo la banda inferior a la cintura
             note: Fuera de las caderas es aún más fácil deslizarse bajo la banda.
         explanation: La ropa voluminosa impide que el cinturón se ajuste al cuerpo, y eso facilita el efecto submarino.
       - variation: 3
         situation: true
-        text: Marta conduce sentada sobre un cojín, con el respaldo casi vertical y el cinturón apretado sobre las caderas. ¿Qué debería cambiar?
-        answer: Quitar el cojín, porque puede hacerla resbalar
+        text: Para ir más cómoda, Marta conduce sentada sobre un cojín, con el cinturón bien ceñido. ¿Qué le aconsejas?
+        answer: Quitar el cojín y regular el asiento
         wrong:
-          - text: Reclinar bastante el respaldo, para alejarse del airbag
-            note: Ir medio acostada facilita deslizarse bajo el cinturón.
-          - text: Aflojar el cinturón, para cuidar las caderas
-            note: El cinturón debe ir tenso, y las caderas son su apoyo correcto.
+          - text: Pasar el cojín a la espalda
+            note: En la espalda también favorece que el cuerpo resbale bajo el cinturón.
+          - text: Cambiar el cojín por una toalla
+            note: Una toalla la hace resbalar igual que un cojín.
         explanation: El asiento está diseñado para impedir el efecto submarino. Un cojín o una toalla anulan esa protección.
   - id: c2-cinturon-en-ciudad
     title: Cinturón en viajes cortos
@@ -296,13 +296,13 @@ concepts:
         explanation: Los trayectos cortos y conocidos concentran los siniestros con víctimas. Por eso el cinturón se usa en todos los viajes.
       - variation: 3
         situation: true
-        text: Camino a la feria, tu acompañante no se abrocha porque «a esta velocidad nadie se mata». ¿Cuál es la más baja de estas velocidades a la que un choque frontal puede costarle la vida?
-        answer: Entre 30 y 40 km/h
+        text: Camino a la feria vas a 35 km/h, y tu acompañante quiere soltarse el cinturón. ¿Qué es lo peor que podría pasarle en un choque frontal a esa velocidad?
+        answer: Morir por un golpe en la cabeza
         wrong:
-          - text: Entre 50 y 60 km/h
+          - text: Sufrir fracturas, sin riesgo vital
             note: El peligro de muerte empieza bastante antes del límite urbano.
-          - text: Entre 70 y 80 km/h
-            note: Con la mitad de esa velocidad ya se puede morir.
+          - text: Quedar con un esguince cervical
+            note: Puede ser mucho peor, porque sin cinturón la cabeza llega al parabrisas.
         explanation: A 30 o 40 km/h, un golpe de la cabeza contra el parabrisas o el volante puede bastar para causar la muerte.
   - id: c2-salir-eyectado
     title: Mitos sobre el cinturón
@@ -323,13 +323,13 @@ concepts:
       - variation: 2
         situation: true
         text: Un colega sostiene que en un volcamiento es mejor salir despedido que quedar dentro del auto. ¿Qué ocurre realmente al salir despedido?
-        answer: Suben el riesgo de morir y el de lesión medular
+        answer: Sube el riesgo de morir, y aún más el de lesión medular
         wrong:
-          - text: Sube el riesgo de lesión medular, pero baja el de morir
+          - text: Sube el riesgo de lesión medular, pero no el de morir
             note: El riesgo de morir también aumenta, en un 300 %.
-          - text: Sube el riesgo de morir, pero baja el de lesión medular
-            note: El de lesión medular es el que más aumenta de los dos.
-        explanation: Fuera del auto nada protege al cuerpo. Quedar sujeto dentro de la carrocería es mucho más seguro.
+          - text: Sube el riesgo de lesión medular, y aún más el de morir
+            note: Suben los dos, pero el de lesión medular es el que más aumenta.
+        explanation: Fuera del auto nada protege al cuerpo. El riesgo de morir sube un 300 %, y el de una lesión medular, un 1.300 %.
       - variation: 3
         situation: true
         text: Tu tía teme que el cinturón la deje atrapada tras un choque. ¿En cuántos siniestros resulta perjudicial llevarlo puesto?

@@ -143,12 +143,12 @@ concepts:
             note: El círculo frente a la persona representa la bolsa del airbag.
         explanation: El testigo del airbag se enciende cuando el sistema presenta una falla. Hay que revisarlo a la brevedad.
       - variation: 3
-        text: Además de llevar el cinturón, ¿qué necesita de ti el airbag frontal para ser eficaz?
-        answer: Las manos bien puestas en el volante y el apoya cabezas regulado
+        text: Además del cinturón y de las manos bien puestas en el volante, ¿qué necesita el airbag frontal para ser eficaz?
+        answer: El apoya cabezas regulado a la altura de las orejas
         wrong:
-          - text: El asiento muy adelantado y el pecho cerca del volante
+          - text: El asiento adelantado, cerca de la bolsa
             note: Tan cerca, la bolsa te alcanzaría antes de terminar de inflarse.
-          - text: El respaldo bien reclinado y los brazos estirados
+          - text: El respaldo bien reclinado, lejos de la bolsa
             note: Esa postura favorece que te deslices bajo el cinturón.
         explanation: El airbag está diseñado para alguien bien sentado. Cinturón, manos y apoya cabezas te mantienen en esa posición.
   - id: c2-airbag-silla-infantil
@@ -258,6 +258,6 @@ concepts:
         wrong:
           - text: Bajarlo hasta que calce en la curva de su cuello
             note: Por debajo de la cabeza, su eficacia se reduce drásticamente.
-          - text: Dejarlo así, porque atrás no hace falta regularlo
-            note: Se ajusta para cada persona, también en los asientos traseros.
+          - text: Dejarlo así, porque ya le protege la nuca
+            note: Con el borde bajo los ojos, la cabeza puede doblarse por encima de él.
         explanation: En cualquier asiento, el borde superior debe quedar entre los ojos y la parte más alta de la cabeza.
