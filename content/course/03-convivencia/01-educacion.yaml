@@ -57,23 +57,23 @@ concepts:
     questions:
       - variation: 1
         text: ¿Qué define a una buena convivencia vial?
-        answer: El respeto mutuo entre quienes usan la vía
+        answer: Que quienes usan la vía se respeten entre sí
         wrong:
-          - text: Un tránsito fluido, en que nadie demora al resto
-            note: La fluidez no es la medida; convivir muchas veces exige esperar a otra persona.
-          - text: Una fiscalización pareja para todos
+          - text: Que cada tipo de usuario circule por separado
+            note: Una ciclovía o una vereda ayudan, pero convivir es tratarse bien en el espacio que se comparte.
+          - text: Que ninguna infracción quede sin sanción
             note: Fiscalizar ayuda, pero la convivencia depende de cómo se tratan las personas, con o sin control.
         explanation: Cuando conductores, peatones y pasajeros se respetan, el tránsito se vuelve armonioso y seguro.
       - variation: 2
         situation: true
-        text: Ves que un auto no se detiene en un paso de cebra y una señora que cruzaba debe retroceder. Nadie sale herido. ¿Qué hubo ahí?
-        answer: Una infracción y también un daño a la convivencia
+        text: En una misma cuadra ves tres escenas, y en ninguna hay heridos. ¿Cuál atenta contra la convivencia vial?
+        answer: Un auto pasa despacio delante de quien cruza un paso de cebra
         wrong:
-          - text: Una descortesía que no llega a ser una infracción
-            note: Respetar un paso de peatones es una obligación legal, no un gesto amable.
-          - text: Una infracción que no alcanzó a afectar la convivencia
-            note: La convivencia se daña al poner a alguien en riesgo, aunque no haya heridos.
-        explanation: El conductor faltó a la ley y, además, al respeto que permite compartir la calle. No hace falta un atropello para ninguna de las dos cosas.
+          - text: Un ciclista va lento y demora a los autos que lo siguen
+            note: El ciclista es parte del tránsito, y convivir muchas veces exige esperar.
+          - text: Un auto hace esperar a toda su fila para que salga un bus
+            note: Ceder el paso es un gesto de solidaridad, aunque demore un poco al resto.
+        explanation: Quien no se detiene ante una persona en un paso de cebra falta a la ley y también al respeto que permite compartir la calle. No hace falta un atropello para ninguna de las dos cosas.
       - variation: 3
         situation: true
         text: Hoy dejaste el auto en casa. Caminas hasta el paradero y luego tomas la micro. ¿En qué parte del viaje depende de ti la convivencia vial?
@@ -103,22 +103,22 @@ concepts:
         explanation: Normas y señales te dicen qué hacer. Valores como el respeto y la tolerancia te llevan a hacerlo aunque nadie mire.
       - variation: 2
         situation: true
-        text: Tu primo sacó puntaje perfecto en el examen teórico y nunca ha tenido un parte, pero no le perdona un error a nadie. ¿Cómo está su educación vial?
-        answer: Incompleta, porque la tolerancia es parte de ella
+        text: Tu primo sacó puntaje perfecto en normas y señales, y quiere completar su educación vial. ¿Qué le falta aprender?
+        answer: A perdonar los errores de los demás
         wrong:
-          - text: Completa, porque el carácter es un asunto aparte
-            note: Las actitudes son parte de la educación vial, al mismo nivel que las normas y las señales.
-          - text: Incompleta, porque le falta un curso de manejo defensivo
-            note: No le falta un curso, sino valores como el perdón y la comprensión.
+          - text: A dominar el auto en una emergencia
+            note: Es una destreza útil, pero la educación vial se compone de valores, normas y señales.
+          - text: A reconocer a tiempo una falla mecánica
+            note: Eso ayuda a mantener el auto, pero no es uno de los tres pilares.
         explanation: Tu primo domina dos de los tres pilares. El tercero son los valores, entre ellos la tolerancia, la comprensión y el perdón.
       - variation: 3
         situation: true
-        text: Tu abuela no maneja ni piensa hacerlo. ¿Qué parte de la educación vial necesita?
-        answer: Toda, igual que una persona con licencia
+        text: Tu abuela no maneja ni piensa hacerlo. ¿Qué tan necesaria es para ella la educación vial?
+        answer: Indispensable, igual que para quien conduce
         wrong:
-          - text: Los valores, pero no las normas
-            note: La Ley de Tránsito también fija conductas para peatones y pasajeros.
-          - text: Solo las señales, para saber por dónde cruzar
+          - text: Aconsejable, aunque está hecha para conductores
+            note: Es para todas las personas; la Ley de Tránsito también fija conductas para peatones y pasajeros.
+          - text: Necesaria en las señales, pero no en el resto
             note: Las señales son un pilar de tres; a pie también se aplican normas y valores.
         explanation: Todas las personas son en algún momento peatones, ciclistas o pasajeras. Para convivir necesitan valores, normas y señales.
   - id: c3-meta-seguridad
@@ -138,23 +138,23 @@ concepts:
         explanation: Como los siniestros tienen causas evitables, la meta es su eliminación total. Reducirlos y suavizar sus efectos son los primeros pasos.
       - variation: 2
         situation: true
-        text: Tu alcalde anuncia que los siniestros de la comuna bajaron a la mitad y que «se cumplió la meta de la seguridad vial». ¿Es así?
-        answer: No, es un avance, pero la meta es eliminarlos
+        text: Tu alcalde anuncia que los siniestros de la comuna bajaron un 50%. ¿Qué falta para cumplir la meta de la seguridad vial?
+        answer: Eliminar los siniestros que quedan
         wrong:
-          - text: Sí, si la baja se mantiene en los próximos años
+          - text: Sostener esa baja por varios años
             note: Mantener la mitad de los siniestros sigue lejos de eliminarlos.
-          - text: No, la meta es bajar del promedio del país
+          - text: Quedar bajo el promedio del país
             note: La meta no se mide contra otros lugares; es que no haya siniestros.
         explanation: Tener menos siniestros es la primera etapa. Mientras siga habiendo alguno, queda trabajo por hacer.
       - variation: 3
         situation: true
-        text: En tu ciudad proponen dos medidas. Una hará que haya menos choques; la otra, que sean más leves. ¿Cuál avanza hacia la meta de la seguridad vial?
-        answer: Ambas, porque así se empieza a eliminar los siniestros
+        text: En tu ciudad instalan barreras que no evitan ningún choque, pero los hacen más leves. ¿Qué son frente a la meta de la seguridad vial?
+        answer: Un primer paso, porque aminoran el daño
         wrong:
-          - text: La primera, porque la otra no previene nada
+          - text: Un asunto aparte, porque no previenen
             note: Aminorar las consecuencias también es parte de la seguridad vial.
-          - text: La segunda, porque la cantidad no importa
-            note: La cantidad sí importa; la meta es que llegue a cero.
+          - text: El paso final, porque siempre habrá choques
+            note: La meta va más allá de suavizar los siniestros; es eliminarlos.
         explanation: El camino hacia cero siniestros parte por dos frentes a la vez, que sean menos y que hagan menos daño.
   - id: c3-percepcion-riesgo
     title: Percepción del riesgo
@@ -178,20 +178,20 @@ concepts:
         text: Acabas de obtener tu licencia y quieres ayudar a que haya menos siniestros. ¿Cuál es el primer paso?
         answer: Aceptar que tú también puedes tener uno
         wrong:
-          - text: Ganar confianza en tu habilidad al volante
-            note: Sentirte hábil puede bajar todavía más el riesgo que percibes.
-          - text: Aprender a detectar a los imprudentes
+          - text: Practicar hasta dominar bien el auto
+            note: La práctica hace falta, pero quien se cree a salvo usa su habilidad para arriesgarse más.
+          - text: Aprender a detectar a tiempo a los imprudentes
             note: Eso mantiene la idea de que el problema son los demás.
         explanation: Mientras creas que los siniestros son cosa de otros, no verás motivo para cambiar nada en tu manera de conducir.
       - variation: 3
         situation: true
-        text: Tu tío lleva años adelantando en una cuesta donde está prohibido, sin chocar nunca. Ya ni se pone nervioso. ¿Qué cambió con el tiempo?
-        answer: Bajó el riesgo que él percibe, pero no el real
+        text: Tu tío lleva años adelantando en una cuesta donde está prohibido, sin chocar nunca. ¿Qué es esperable que haya pasado con su percepción del riesgo?
+        answer: Bajó, aunque el peligro sigue siendo el mismo
         wrong:
-          - text: Bajó el riesgo real, gracias a la práctica
-            note: La práctica no le permite saber quién viene en contra.
-          - text: Su percepción se volvió más objetiva
-            note: Se alejó de la realidad; el peligro sigue ahí y él dejó de sentirlo.
+          - text: Se afinó, porque ya conoce bien cada curva
+            note: Conocer la cuesta no le dice quién viene en contra; solo dejó de sentir el peligro.
+          - text: Subió, porque sabe que la suerte se acaba
+            note: Suele pasar lo contrario; cada vez que sale bien, asusta menos.
         explanation: Cada imprudencia que termina bien asusta menos, pero es igual de peligrosa. De esa diferencia nace la mayoría de los siniestros con víctimas.
   - id: c3-factores-riesgo
     title: Factores de riesgo

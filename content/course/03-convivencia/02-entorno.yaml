@@ -24,7 +24,7 @@ pages:
 
       ### Ver y ser visible
 
-      El error ajeno más común es no verte. Por eso, **nunca des por hecho que notaron tu presencia**.
+      Un error ajeno muy peligroso es no verte. Por eso, **nunca des por hecho que notaron tu presencia**.
 
       ![Un auto sale marcha atrás de un estacionamiento. Un camión le tapa la vista del auto que se acerca](c3-no-te-ve)
 
@@ -96,12 +96,12 @@ concepts:
       - variation: 2
         situation: true
         text: Vas por Ñuñoa y tu copiloto reclama que los ciclistas y los peatones «estorban el tránsito». ¿Qué lugar ocupan ellos en realidad?
-        answer: Son parte del tránsito, igual que tú
+        answer: Son parte del tránsito, y la más expuesta
         wrong:
-          - text: Son ajenos al tránsito, pero hay que cuidarlos
+          - text: Son visitas en la vía, y hay que protegerlos
             note: Hay que cuidarlos, pero no son visitas; integran la circulación.
-          - text: Son tránsito solo en ciclovías y cruces
-            note: Lo son en todo el entorno vial, no únicamente en los espacios reservados para ellos.
+          - text: Son usuarios con prioridad en cualquier calle
+            note: Merecen especial cuidado, pero también tienen normas que cumplir y pasos que ceder.
         explanation: El tránsito no son los autos, sino las personas que usan la vía. Peatones y ciclistas son sus integrantes más vulnerables.
       - variation: 3
         situation: true
@@ -177,13 +177,13 @@ concepts:
         explanation: Conducir a la defensiva no es renunciar a tu preferencia. Es usarla sabiendo que otra persona puede fallar.
       - variation: 3
         situation: true
-        text: Una amiga te dice que, como cumple todas las normas, no necesita conducir a la defensiva. ¿Cuándo lo necesita?
-        answer: Siempre, porque cualquiera puede cometer un error
+        text: Una amiga cumple todas las normas y te pregunta qué más le pide la conducción a la defensiva. ¿Qué le respondes?
+        answer: Contar siempre con que alguien puede fallar
         wrong:
-          - text: Solo con lluvia o de noche, cuando sube el riesgo
-            note: La gente también se equivoca de día y con buen tiempo.
-          - text: Al notar a alguien imprudente, para alejarse a tiempo
-            note: El error puede venir de quien hasta ese momento conducía muy bien.
+          - text: Ceder su preferencia cada vez que vea otro auto
+            note: Ir a la defensiva es usar la preferencia con atención, no renunciar a ella.
+          - text: Circular muy por debajo de la velocidad máxima
+            note: Ir lento no reemplaza estar pendiente de lo que hacen los demás.
         explanation: Cumplir las normas no te protege de los errores ajenos, que no avisan. Por eso la precaución es permanente.
   - id: c3-ver-y-ser-visible
     title: Tu presencia en la vía
@@ -193,14 +193,14 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Un conductor espera para salir de una bencinera mientras tú te acercas por la avenida. ¿Cuándo puedes dar por hecho que te vio?
-        answer: Nunca, por atento que parezca
+        text: Un conductor espera para salir de una bencinera y gira la cabeza hacia ti, que te acercas por la avenida. ¿Cómo sigues?
+        answer: Avanzas listo para frenar, como si no te hubiera visto
         wrong:
-          - text: Cuando gira la cabeza hacia tu lado
-            note: Se puede mirar hacia un lugar sin notar lo que viene.
-          - text: Cuando se mantiene detenido en la salida
+          - text: Enciendes las luces, y así sabes que te vio
+            note: Las luces te hacen más visible, pero no prueban que te haya notado.
+          - text: Te fijas en si sigue quieto, porque eso indica que te vio
             note: Puede estar detenido por otro motivo y partir justo cuando pasas.
-        explanation: No puedes saber qué notó otra persona. Acércate con una salida preparada por si avanza.
+        explanation: Se puede mirar hacia un lugar sin notar lo que viene. Acércate con una salida preparada por si avanza.
       - variation: 2
         situation: true
         text: Alcanzas a ver la cola del auto A, que retrocede despacio hacia tu pista. ¿Qué debes suponer?
@@ -243,12 +243,12 @@ concepts:
         text: El auto A te está adelantando. ¿Qué haces para actuar con solidaridad?
         picture: c3-te-adelantan
         alt: Vas detrás de un camión en un camino de doble sentido. El auto A avanza a tu lado por la pista contraria
-        answer: Le abres espacio entre tu auto y el camión
+        answer: Te separas del camión para que pueda entrar
         wrong:
-          - text: Te acercas al camión para que vuelva detrás de ti
-            note: Le cierras la entrada y lo dejas más tiempo en la pista contraria.
-          - text: Le tocas la bocina para advertirle del riesgo
-            note: La bocina no le da lo que necesita, que es un lugar para volver a la pista.
+          - text: Conservas tu distancia para no confundirlo
+            note: Así no le queda lugar para volver, y pasa más tiempo en la pista contraria.
+          - text: Sigues por la berma para dejarle toda la pista
+            note: La berma no es para circular; lo que necesita es un espacio delante de ti.
         explanation: Dejar lugar a quien te adelanta acorta su paso por la pista contraria. Pierdes un par de segundos y quedan todos más seguros.
       - variation: 3
         situation: true
@@ -288,11 +288,11 @@ concepts:
         explanation: La velocidad se adapta al clima y al pavimento. Si el auto no te obedece del todo, vas muy rápido, diga lo que diga el letrero.
       - variation: 3
         situation: true
-        text: Vas con atraso al aeropuerto. Por la neblina, a más de 60 km/h no alcanzarías a reaccionar. La máxima es 100 y el resto va a 80. ¿Cuál es tu tope?
-        answer: Hasta 60 km/h, aunque pierdas el vuelo
+        text: Vas con atraso al aeropuerto, con neblina, a 50 km/h por una ruta de máxima 100. Dominas el auto y podrías parar dentro de lo que ves. ¿Es adecuada tu velocidad?
+        answer: Sí, mientras la neblina no se haga más densa
         wrong:
-          - text: Hasta 50 km/h, la mitad de la máxima
-            note: Puedes ir a 50, pero no hay una regla de la mitad; el tope lo pone tu capacidad de reaccionar.
-          - text: Hasta 80 km/h, para no estorbar
+          - text: No, con neblina el tope es de 30 km/h
+            note: No hay una cifra fija; la medida es conservar el control y poder reaccionar.
+          - text: No, debes acercarte al ritmo de los demás
             note: El ritmo de los demás no cambia lo que tú alcanzas a ver.
-        explanation: Ni tu prisa ni el flujo modifican la velocidad adecuada. La fija el tiempo que necesitas para reaccionar.
+        explanation: Es adecuada porque te deja controlar el auto y reaccionar a tiempo. Si ves menos tendrás que bajarla, y tu atraso no es motivo para subirla.
