@@ -84,13 +84,13 @@ concepts:
         explanation: La conducción eficiente es una manera de manejar que saca más kilómetros de cada litro, sin renunciar a nada de lo que haces.
       - variation: 3
         situation: true
-        text: Llevas un año conduciendo de manera eficiente. Además del combustible, ¿qué otro gasto deberías ver bajar?
-        answer: El de mantención del auto
+        text: Llevas un año conduciendo de manera eficiente, con los mismos recorridos de antes. ¿Qué debería pasar con tu gasto en mantención?
+        answer: Bajar, porque las piezas trabajan menos exigidas
         wrong:
-          - text: El del permiso de circulación
-            note: Su valor no depende de cómo conduces.
-          - text: El del seguro obligatorio
-            note: Su precio no cambia con tu consumo ni con tu estilo de manejo.
+          - text: Subir, porque las marchas altas fuerzan el motor
+            note: En una marcha alta bien elegida el motor gira más lento y va más descansado.
+          - text: Seguir igual, porque depende del kilometraje
+            note: También depende de cómo manejas; los acelerones y frenazos desgastan el auto.
         explanation: Acelerar y frenar con suavidad desgasta menos las piezas. El ahorro se nota en cada viaje y también en el taller.
   - id: c8-planificar
     title: Planificar el viaje
@@ -107,17 +107,17 @@ concepts:
         wrong:
           - text: Con la 1, porque recorres menos distancia
             note: Un kilómetro menos no compensa 25 minutos más de motor encendido.
-          - text: Con la 1, porque avanzas más lento
-            note: En un taco frenas y partes una y otra vez, que es lo que más gasta.
+          - text: Con ambas igual, porque miden casi lo mismo
+            note: El largo se parece, pero en un taco frenas y partes una y otra vez.
         explanation: Sin congestión mantienes una velocidad constante y el motor funciona mucho menos tiempo.
       - variation: 2
         situation: true
-        text: Mañana tienes que hacer tres trámites en Puerto Montt y quieres gastar poca bencina. ¿Qué plan es más eficiente?
-        answer: Una sola salida, a media mañana
+        text: El martes tienes que hacer tres trámites en el centro de Puerto Montt y quieres gastar poca bencina. ¿Qué plan es más eficiente?
+        answer: Una sola salida larga, a media mañana
         wrong:
-          - text: Tres salidas, dejando descansar el motor
-            note: El motor no necesita descansar, y cada regreso a casa suma kilómetros.
-          - text: Una sola salida, a la hora en que todos van al trabajo
+          - text: Tres salidas cortas, fuera de la hora punta
+            note: Evitas el taco, pero cada regreso a casa suma kilómetros.
+          - text: Una sola salida, a las ocho de la mañana
             note: Juntar los trámites está bien, pero en hora punta pierdes parte del ahorro.
         explanation: Al reunir los trámites evitas viajes, y al esquivar la hora punta evitas el taco. Haces lo mismo con menos combustible.
       - variation: 3
@@ -140,33 +140,33 @@ concepts:
         text: Estos autos son iguales y viajan juntos por la carretera, a 100 km/h. ¿Cuál gasta más combustible?
         picture: c8-dos-cargas
         alt: El auto A lleva 30 kg dentro de la maleta. El auto B lleva un bulto grande de 20 kg sobre el techo
-        answer: El auto B, por la resistencia del aire
+        answer: El auto B, aunque su carga pesa menos
         wrong:
           - text: El auto A, porque su carga pesa más
             note: Diez kilos influyen muy poco frente a un bulto que frena el aire.
-          - text: El auto A, porque hunde el eje trasero
-            note: Una carga así casi no cambia la postura del auto; el gran gasto está en el techo.
+          - text: Ninguno, porque el peso es parecido
+            note: El peso se parece, pero el bulto del techo además frena el aire.
         explanation: A velocidad de carretera, un bulto en el techo puede subir el consumo más de un 20%, aunque sea liviano.
       - variation: 2
         situation: true
-        text: Viajas de Santiago a Pucón con los bolsos amarrados sobre el techo. ¿Cuánto puede llegar a subir tu consumo en la carretera?
+        text: Viajas de Santiago a Pucón con los bolsos amarrados sobre el techo. En el peor caso, ¿cuánto sube tu consumo en la carretera?
         answer: Más de un 20%
         wrong:
-          - text: Hasta un 10%
+          - text: Cerca de un 10%
             note: Puede ser más del doble; a alta velocidad el aire opone mucha resistencia.
           - text: Hasta un 3%
             note: Eso es lo que cuesta llevar los neumáticos con 5 PSI de menos.
         explanation: El motor debe empujar ese bulto contra el aire durante todo el viaje. Lo que quepa adentro, llévalo adentro.
       - variation: 3
         situation: true
-        text: Volviste de vacaciones. Quedaron la parrilla vacía en el techo y una pesada caja de camping en la maleta. ¿Qué conviene sacar para ahorrar?
-        answer: Las dos cosas, porque ambas suman gasto
+        text: Volviste de vacaciones y quedó una pesada caja de camping en la maleta, bien amarrada. ¿Cuándo influye en tu consumo de combustible?
+        answer: En cada trayecto, aunque sea plano
         wrong:
-          - text: Solo la caja, porque la parrilla va vacía
-            note: Vacía también pesa y opone resistencia al aire.
-          - text: La parrilla, porque la caja no frena el aire
-            note: La caja no frena el aire, pero mover su peso también consume.
-        explanation: El combustible paga tanto el peso como la resistencia del aire. Lo que no vas a usar gasta menos guardado en casa.
+          - text: Solo en las subidas pronunciadas
+            note: En plano también hace falta más fuerza para mover un auto más pesado.
+          - text: Recién al superar la carga máxima
+            note: No hay un peso gratis; el consumo sube con cada kilo que agregas.
+        explanation: Mover más peso exige más fuerza, y esa fuerza sale del combustible. Lo que no vas a usar gasta menos guardado en casa.
   - id: c8-presion
     title: Presión y consumo
     rule: Un neumático bajo gasta más. Revisa la presión al menos cada dos semanas y antes de un viaje largo; el valor está en el manual o en el marco de la puerta.
@@ -195,12 +195,12 @@ concepts:
       - variation: 3
         situation: true
         text: Mañana viajas de Santiago a Arica. Mediste la presión hace nueve días y los neumáticos se ven bien. ¿Cuándo la vuelves a medir?
-        answer: Justo antes de salir a la carretera
+        answer: Mañana mismo, antes de salir de casa
         wrong:
           - text: Al cumplirse las dos semanas
             note: Ese plazo es para el uso diario; un viaje largo pide una revisión adicional.
-          - text: Cuando notes alguno más bajo
-            note: Una falta de aire que ya sube el consumo no se nota a simple vista.
+          - text: En la primera parada de la ruta
+            note: Ya habrías rodado sin saberla, y con los neumáticos calientes la lectura engaña.
         explanation: Además del control habitual, la presión se revisa antes de cada viaje largo. En tantos kilómetros, una pequeña pérdida sale cara.
   - id: c8-mantencion
     title: Mantención y rendimiento

@@ -85,13 +85,13 @@ concepts:
       - variation: 2
         situation: true
         text: Te dan luz verde en una avenida despejada y quieres llegar a 50 km/h gastando lo menos posible. ¿Cómo aceleras?
-        answer: De a poco, con una presión suave y pareja
+        answer: Con suavidad, subiendo pronto de marcha
         wrong:
-          - text: A fondo, para que el esfuerzo sea breve
+          - text: A fondo, para llegar antes a la marcha alta
             note: Aunque sea breve, el pedal a fondo consume mucho más.
-          - text: A impulsos, pisando y soltando el pedal
-            note: Cada impulso es una nueva exigencia para el motor.
-        explanation: El consumo se dispara cuando le pides al motor toda su potencia. Una aceleración gradual te lleva a la misma velocidad con menos combustible.
+          - text: Con suavidad, sin pasar de segunda
+            note: El pie va bien, pero en una marcha baja el motor gira más rápido y gasta más.
+        explanation: El consumo se dispara con el pedal a fondo y con las revoluciones altas. Una aceleración gradual te lleva a la misma velocidad con menos combustible.
       - variation: 3
         text: Paula tiene un auto automático y suele pisar el acelerador a fondo, porque «la caja se encarga de ahorrar». ¿Qué hace la caja en realidad?
         answer: Elige marchas más bajas, y el consumo sube
@@ -131,12 +131,12 @@ concepts:
       - variation: 3
         situation: true
         text: Tu hermano recorre toda la costanera en segunda, a 45 km/h, «para que el motor vaya liviano y gaste poco». ¿Qué le aconsejas?
-        answer: Subir de marcha, para que bajen las revoluciones
+        answer: Pasar a tercera o a cuarta, a la misma velocidad
         wrong:
           - text: Seguir así, y dejar los cambios altos para la carretera
             note: Las marchas altas también ahorran en la ciudad, cuando la velocidad lo permite.
-          - text: Alternar entre segunda y neutro
-            note: En neutro el motor sigue gastando, y después hay que recuperar la velocidad.
+          - text: Seguir en segunda, pero con el pie más parejo
+            note: Por parejo que vaya, en segunda el motor gira más rápido de lo necesario.
         explanation: Las marchas bajas son las que más consumen. En tercera o cuarta iría igual de rápido con el motor más descansado.
   - id: c8-velocidad
     title: Velocidad y consumo
@@ -158,10 +158,10 @@ concepts:
         text: Un conductor sostiene que a 120 km/h ahorra bencina, porque así el motor pasa menos tiempo encendido. ¿Qué ocurre con su rendimiento?
         answer: Empeora un 10% o más
         wrong:
-          - text: Mejora cerca de un 5%
-            note: El motor funciona menos tiempo, pero gasta mucho más en cada minuto.
-          - text: Empeora apenas un 1%
-            note: La pérdida es al menos diez veces mayor.
+          - text: Se mantiene, si va en quinta
+            note: La marcha alta ayuda, pero no anula el gasto de ir tan rápido.
+          - text: Empeora un 3% o menos
+            note: La pérdida es bastante mayor, del orden de un 10% o más.
         explanation: A alta velocidad el motor debe vencer mucha más resistencia. Los minutos que se ahorra no compensan ese esfuerzo.
       - variation: 3
         situation: true
@@ -181,11 +181,11 @@ concepts:
     questions:
       - variation: 1
         text: ¿Por qué se gasta menos combustible al dejar más espacio con el vehículo de adelante?
-        answer: Porque se evita frenar y volver a acelerar tantas veces
+        answer: Porque hay que volver a acelerar menos veces
         wrong:
-          - text: Porque al motor le llega un aire más limpio
-            note: El ahorro no viene del aire, sino de mantener un ritmo parejo.
-          - text: Porque se evita la turbulencia que deja el otro
+          - text: Porque se puede rodar más en neutro
+            note: En neutro el motor sigue consumiendo; el ahorro viene de un ritmo parejo.
+          - text: Porque se evita su turbulencia
             note: Lo que gasta al ir cerca es frenar y acelerar todo el tiempo.
         explanation: Cada frenada bota una energía que después repones con combustible. El espacio te deja absorber los cambios de ritmo sin frenar.
       - variation: 2
@@ -200,14 +200,14 @@ concepts:
         explanation: Con más espacio, sus frenazos se vuelven pequeños ajustes tuyos. Basta con levantar el pie y dejar el cambio puesto.
       - variation: 3
         situation: true
-        text: Sales de vacaciones con el auto lleno y quieres manejar con eficiencia. Frente a un día normal, ¿qué distancia dejas con el de adelante?
-        answer: Una mayor, porque el peso influye al frenar
+        text: Sales de vacaciones y quieres manejar con eficiencia por la autopista. Comparada con la distancia de seguridad, ¿cuál dejas con el de adelante?
+        answer: Una igual o mayor, según la carga y el tránsito
         wrong:
-          - text: La misma, porque depende solo de la velocidad
-            note: También cuentan el peso, el tránsito y la capacidad de frenado.
-          - text: La misma, si revisaste los frenos al salir
-            note: Aun con buenos frenos, la carga cambia lo que necesitas para detenerte.
-        explanation: Un auto cargado cuesta más frenarlo y también volver a lanzarlo. El espacio extra te da seguridad y ahorro a la vez.
+          - text: Una del doble, sean cuales sean las condiciones
+            note: No hay un múltiplo fijo; cuentan la velocidad, el tránsito, el peso y la capacidad de frenado.
+          - text: Una algo menor, para que te corte el viento
+            note: Tan cerca arriesgas un choque y repites cada una de sus frenadas.
+        explanation: La distancia de seguridad es el mínimo. Con el auto cargado o mucho tránsito, más espacio te da seguridad y ahorro a la vez.
   - id: c8-frenado-anticipado
     title: Llegar a una detención
     rule: Ante una detención, suelta el acelerador temprano y deja el cambio puesto. Así se corta la inyección y el motor ayuda a frenar.
@@ -305,11 +305,11 @@ concepts:
         explanation: Mirar lejos, dejar espacio y frenar con tiempo son hábitos de seguridad. El menor consumo viene como consecuencia.
       - variation: 3
         situation: true
-        text: Tras una semana de mucho estrés, notas que gastaste más bencina en los mismos recorridos. ¿Puede tener relación?
-        answer: Sí, y además manejaste con más riesgo
+        text: Tras una semana de mucho estrés, notas que gastaste más bencina en los mismos recorridos. ¿Qué cambio en tu manejo lo explica?
+        answer: Condujiste de forma más agresiva
         wrong:
-          - text: Sí, aunque eso afecta solo a tu bolsillo
-            note: Los mismos acelerones y frenazos que gastan también te acercan a un siniestro.
-          - text: No, el consumo depende del auto y de la ruta
-            note: También depende de cómo conduces, y el estrés cambia eso.
-        explanation: El estrés lleva a conducir de forma brusca y a olvidar las buenas técnicas. El consumo y el peligro suben juntos.
+          - text: Pasaste antes a las marchas altas
+            note: Subir pronto de marcha baja las revoluciones y ahorra combustible.
+          - text: Dejaste demasiada distancia con el resto
+            note: Más distancia evita frenar y volver a acelerar, así que ahorra.
+        explanation: El estrés lleva a tomar más riesgos y a olvidar las buenas técnicas. El consumo y el peligro suben juntos.
