@@ -1,9 +1,12 @@
-const onNode = require('./test/support/jest-node');
+const nodeProject = require('./test/support/jest-node');
 
 module.exports = {
+  // Creating a database or transforming React Native takes seconds on a busy machine.
+  testTimeout: 60_000,
   projects: [
-    { ...onNode, displayName: 'core', roots: ['<rootDir>/packages/core'] },
-    { ...onNode, displayName: 'content', roots: ['<rootDir>/content'] },
+    { ...nodeProject, displayName: 'core', roots: ['<rootDir>/packages/core'] },
+    { ...nodeProject, displayName: 'content', roots: ['<rootDir>/content'] },
     '<rootDir>/services/api',
+    { ...nodeProject, displayName: 'integration', roots: ['<rootDir>/test/integration'] },
   ],
 };

@@ -1,39 +1,44 @@
 import initSqlJs from 'sql.js';
 
-/** Real SQLite behind expo-sqlite's interface. Its files outlive their connections, as on a disk. */
-export function memoryStorage() {
-  const files = new Map();
-  return {
-    files,
-    erase: async (name) => void files.delete(name),
+/** Real SQLite behind expo-sqlite's interface. Databases outlive their connections. */
+export class MemoryStorage {
+  databases = new Map();
+  /** Once this many more statements have run, every statement throws. */
+  statementsUntilFailure = Infinity;
 
-    async open(name) {
-      const { Database } = await initSqlJs();
-      if (!files.has(name)) files.set(name, new Database());
-      const file = files.get(name);
-      return {
-        execAsync: async (source) => void file.exec(source),
-        runAsync: async (source, values) => file.run(source, values),
-        closeAsync: async () => undefined,
+  async erase(name) {
+    this.databases.delete(name);
+  }
 
-        async getAllAsync(source, bound) {
-          const [{ columns, values } = { values: [] }] = file.exec(source, bound);
-          return values.map((row) =>
-            Object.fromEntries(columns.map((column, at) => [column, row[at]])),
-          );
-        },
+  async open(name) {
+    const { Database } = await initSqlJs();
+    if (!this.databases.has(name)) this.databases.set(name, new Database());
+    const database = this.databases.get(name);
 
-        async withTransactionAsync(task) {
-          file.exec('BEGIN');
-          try {
-            await task();
-            file.exec('COMMIT');
-          } catch (error) {
-            file.exec('ROLLBACK');
-            throw error;
-          }
-        },
-      };
-    },
-  };
+    const runStatement = async (source, parameters) => {
+      if (this.statementsUntilFailure-- <= 0) throw new Error('Simulated storage failure.');
+      const [result] = database.exec(source, parameters);
+      return (result?.values ?? []).map((row) =>
+        Object.fromEntries(result.columns.map((column, index) => [column, row[index]])),
+      );
+    };
+
+    return {
+      execAsync: runStatement,
+      runAsync: runStatement,
+      getAllAsync: runStatement,
+      closeAsync: async () => undefined,
+
+      async withTransactionAsync(task) {
+        database.exec('BEGIN');
+        try {
+          await task();
+          await runStatement('COMMIT');
+        } catch (error) {
+          database.exec('ROLLBACK');
+          throw error;
+        }
+      },
+    };
+  }
 }
