@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { localDay } from '@pista-b/core/calendar';
 import type { Course, CourseQuestion, CourseTopic } from '@pista-b/core/course';
+import { createExamAttempt, EXAM_DOUBLE_COUNT, EXAM_QUESTION_COUNT } from '@pista-b/core/exam';
 import type { Draft, ExamKind } from '@pista-b/core/records';
-
-const EXAM_QUESTIONS = 35;
-const DOUBLE_QUESTIONS = 3;
 
 /** Writes the records of a learner's past, as the app would have. Each step takes a second. */
 export class History {
@@ -96,32 +94,27 @@ export class History {
 
   /** With one mistake, on a single-point question. */
   passExam(kind: ExamKind) {
-    const firstOf = (double: boolean, count: number) =>
+    const takeQuestions = (isDouble: boolean, count: number) =>
       this.course.concepts
-        .filter(({ doublePoint }) => doublePoint === double)
+        .filter(({ doublePoint }) => doublePoint === isDouble)
         .slice(0, count)
         .flatMap(({ questions }) => questions.slice(0, 1));
-    const doubles = firstOf(true, DOUBLE_QUESTIONS);
-    const questions = [...firstOf(false, EXAM_QUESTIONS - DOUBLE_QUESTIONS), ...doubles];
-    const maxPoints = questions.length + doubles.length;
-    const startedAt = this.tick().at;
-    const { at: submittedAt, day } = this.tick();
-    this.records.push({
-      kind: 'examAttempt',
+    const doubles = takeQuestions(true, EXAM_DOUBLE_COUNT);
+    const questions = [
+      ...takeQuestions(false, EXAM_QUESTION_COUNT - EXAM_DOUBLE_COUNT),
+      ...doubles,
+    ];
+    const exam = {
       id: randomUUID(),
-      data: {
-        kind,
-        questionIds: questions.map(({ id }) => id),
-        doubleIds: doubles.map(({ id }) => id),
-        answers: questions.map((question, index) => pick(question, index > 0)),
-        points: maxPoints - 1,
-        maxPoints,
-        passed: true,
-        startedAt,
-        submittedAt,
-        day,
-      },
-    });
+      kind,
+      questionIds: questions.map(({ id }) => id),
+      doubleIds: doubles.map(({ id }) => id),
+      answers: questions.map((question, index) => pick(question, index > 0)),
+      startedAt: this.tick().at,
+    };
+    const { day } = this.tick();
+    const data = createExamAttempt(this.course, exam, this.now, () => day);
+    this.records.push({ kind: 'examAttempt', id: exam.id, data });
     return this;
   }
 
