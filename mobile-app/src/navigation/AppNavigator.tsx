@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { PaywallScreen } from '../screens/account/PaywallScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { renderWithExamDeadline } from '../screens/exams/ExamDeadline';
 import { guarded } from '../screens/system/CrashGuard';
 import { SaveFailure } from '../screens/system/SaveFailure';
 import { SeatContext, useAccount } from '../stores/context';
@@ -16,9 +17,12 @@ import { studyScreens } from './areas/study';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
-const Screens = ({ children }: { children: ReactNode }) => (
+type ScreensProps = Pick<ComponentProps<typeof Stack.Navigator>, 'layout' | 'children'>;
+
+const Screens = ({ layout, children }: ScreensProps) => (
   <NavigationContainer documentTitle={{ enabled: false }}>
     <Stack.Navigator
+      layout={layout}
       screenLayout={guarded}
       screenOptions={{ headerShown: false, cardStyle: { flex: 1, backgroundColor: colors.page } }}
     >
@@ -32,7 +36,7 @@ export function AppNavigator() {
   if (!seat) return <Screens>{authScreens}</Screens>;
   return (
     <SeatContext value={seat}>
-      <Screens>
+      <Screens layout={renderWithExamDeadline}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
