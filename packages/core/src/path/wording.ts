@@ -1,3 +1,4 @@
+import { PSYCHO_TEST_NAMES } from '../psychometric';
 import { counted } from '../text';
 import type { Focus, Step } from './step';
 
@@ -14,8 +15,6 @@ const RESUMING = {
     reason: 'Sigues en la ruta donde quedaste.',
   },
 };
-
-const TEST_NAMES = { reaction: 'reacción', pointer: 'punteado', lever: 'palanca' };
 
 const about = ({ count, topic, otherTopics }: Focus, purpose: string) =>
   `${counted(count, 'concepto')} ${purpose} en ${topic.title}` +
@@ -43,7 +42,7 @@ export function wordingOf(step: Step): Wording {
       return { title: `Maneja la ruta ${step.route.id}`, reason: step.route.title };
     case 'psychoTest':
       return {
-        title: `Prueba el test de ${TEST_NAMES[step.test]}`,
+        title: `Prueba el test de ${PSYCHO_TEST_NAMES[step.test].toLowerCase()}`,
         reason: 'Es parte del examen psicométrico.',
       };
     case 'rehearse': {

@@ -30,8 +30,12 @@ export const PASS_MARKS: Record<PsychoTest, readonly [Limit, ...Limit[]]> = {
   ],
 };
 
+/** Undefined when `measure` was not taken. A record with no hits stores 0 as its `meanMs`. */
+export const getMeasuredValue = (score: Score, measure: Measure) =>
+  measure === 'meanMs' && score.hits === 0 ? undefined : score[measure];
+
 export function meetsLimit(score: Score, { measure, bound, value }: Limit) {
-  const measured = score[measure];
+  const measured = getMeasuredValue(score, measure);
   if (measured === undefined) return false;
   return bound === 'atMost' ? measured <= value : measured >= value;
 }
