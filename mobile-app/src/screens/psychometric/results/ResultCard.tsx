@@ -1,0 +1,53 @@
+import { meetsLimit, meetsPassMark, PASS_MARKS, type Measure } from '@pista-b/core/psychometric';
+import type { PsychoAttempt, PsychoTest } from '@pista-b/core/records';
+import { Badge, Card, Column, ListCard, ListRow, Row, Text } from '../../../components/ui';
+import { formatDayOfYear } from '../../../text/formats';
+import { formatAttempt, formatLimit, formatMeasure, MEASURES } from './measure-formats';
+import { getVerdict, VerdictIcon } from './Verdict';
+
+const INDICATORS: Record<PsychoTest, Measure[]> = {
+  reaction: ['meanMs', 'hits', 'errors', 'accuracy'],
+  pointer: ['hits', 'errors', 'contactMs', 'accuracy'],
+  lever: ['errors', 'errorMs', 'covered', 'durationMs'],
+};
+
+function IndicatorRow({ attempt, measure }: { attempt: PsychoAttempt; measure: Measure }) {
+  const limit = PASS_MARKS[attempt.test].find((candidate) => candidate.measure === measure);
+  return (
+    <ListRow
+      title={MEASURES[measure].label}
+      subtitle={limit && `Marca: ${formatLimit(limit)}`}
+      trailing={
+        <Row gap="sm">
+          <Text variant="strong" testID={`indicator-${measure}`} maxFontSizeMultiplier={1.4}>
+            {formatMeasure(attempt, measure)}
+          </Text>
+          {limit && <VerdictIcon isMet={meetsLimit(attempt, limit)} />}
+        </Row>
+      }
+    />
+  );
+}
+
+export const ResultCard = ({ attempt }: { attempt: PsychoAttempt }) => (
+  <>
+    <Card>
+      <Column gap="xs">
+        <Text variant="small" tone="neutral">
+          {`Resultado de práctica · ${formatDayOfYear(attempt.day)}`}
+        </Text>
+        <Text variant="display" maxFontSizeMultiplier={1.4}>
+          {formatAttempt(attempt)}
+        </Text>
+      </Column>
+      <Row>
+        <Badge {...getVerdict(meetsPassMark(attempt))} />
+      </Row>
+    </Card>
+    <ListCard>
+      {INDICATORS[attempt.test].map((measure) => (
+        <IndicatorRow key={measure} attempt={attempt} measure={measure} />
+      ))}
+    </ListCard>
+  </>
+);
