@@ -1,4 +1,4 @@
-import { createCredentials } from '../support/headless-device';
+import { createCredentials } from '../support/credentials';
 import { startTestSystem } from '../support/test-system';
 
 const flushPromises = () => new Promise(setImmediate);

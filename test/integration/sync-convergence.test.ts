@@ -2,7 +2,7 @@ import { DAY_MS } from '@pista-b/core/calendar';
 import { deriveProgress } from '@pista-b/core/drill';
 import { learnerWith, NEW_LEARNER, ofKind } from '@pista-b/core/records';
 import fc from 'fast-check';
-import { createCredentials } from '../support/headless-device';
+import { createCredentials } from '../support/credentials';
 import { createSampleCourse } from '../support/sample-course';
 import { startTestSystem } from '../support/test-system';
 

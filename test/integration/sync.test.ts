@@ -1,6 +1,6 @@
 import { DAY_MS } from '@pista-b/core/calendar';
 import { History } from '../../dev/learners/history';
-import { createCredentials } from '../support/headless-device';
+import { createCredentials } from '../support/credentials';
 import { createSampleCourse } from '../support/sample-course';
 import { startTestSystem } from '../support/test-system';
 

@@ -5,11 +5,6 @@ import { httpTransport } from '@pista-b/mobile-app/src/services/api/transport';
 import { startAccountStore } from '@pista-b/mobile-app/src/stores/account-store';
 import { MemoryStorage } from './memory-storage';
 
-export const createCredentials = () => ({
-  email: `${randomUUID()}@pistab.test`,
-  password: randomUUID(),
-});
-
 const ignoreListener = () => () => undefined;
 
 /** The app's real account store, storage layer and sync code, without React Native. */

@@ -48,6 +48,14 @@ export class Phone {
     return this.inSight(this.page.getByLabel(label, { exact: true })).fill(value);
   }
 
+  async register({ email, password }) {
+    if (this.page.url() === 'about:blank') await this.open();
+    await this.tap('Crear cuenta gratis');
+    await this.type('Correo', email);
+    await this.type('Contraseña', password);
+    await this.tap('Crear cuenta');
+  }
+
   async signIn({ email, password }) {
     if (this.page.url() === 'about:blank') await this.open();
     await this.tap('Ya tengo cuenta');
@@ -55,6 +63,16 @@ export class Phone {
     await this.type('Contraseña', password);
     await this.tap('Entrar');
     await this.synced();
+  }
+
+  async signOut() {
+    await this.tap('Ajustes');
+    await this.tap('Cerrar sesión');
+    await this.tap('Sí, cerrar sesión');
+  }
+
+  setOffline(isOffline) {
+    return this.page.context().setOffline(isOffline);
   }
 
   /** Waits on Home. */
@@ -93,6 +111,10 @@ export class Phone {
       await this.next();
     }
     return asked;
+  }
+
+  async finishReading() {
+    while (!(await this.control('Practicar este tema').isVisible())) await this.tap(/^Siguiente$/);
   }
 
   async openChapter(id) {

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import express from 'express';
 import { enrol } from '../../dev/learners/enrol';
 import { startDevApi } from '../../dev/server';
+import { createCredentials } from './credentials';
 import { WEB_BUILD } from './export-web';
 import { createTestDatabase } from './postgres';
 
@@ -30,10 +30,7 @@ export async function startStack({ bundle } = {}) {
 
     /** Takes `premium` and `history`. The account's `api` calls the server as that learner. */
     async newAccount(profile = {}) {
-      const credentials = {
-        email: `${randomUUID().slice(0, 8)}@pistab.test`,
-        password: randomUUID(),
-      };
+      const credentials = createCredentials();
       return { ...credentials, api: await enrol(api.url, { ...credentials, ...profile }) };
     },
 

@@ -1,6 +1,7 @@
-import { createCredentials, HeadlessDevice } from '../support/headless-device';
-import { startMemoryBackend } from '../support/memory-backend';
-import { createSampleBundle } from '../support/sample-course';
+import { createCredentials } from './credentials';
+import { HeadlessDevice } from './headless-device';
+import { startMemoryBackend } from './memory-backend';
+import { createSampleBundle } from './sample-course';
 
 /** An in-memory backend and the devices that call it. `stop` releases all of them. */
 export async function startTestSystem({ serverBundle = createSampleBundle() } = {}) {

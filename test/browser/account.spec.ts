@@ -1,0 +1,119 @@
+import { course, expect, History, test } from '../support/fixtures';
+
+const createMasteredHistory = () => new History(course).master(course.chapter(1).topics).records;
+
+test('Welcome shows the independence disclaimer', async ({ phone }) => {
+  await phone.open();
+  await phone.sees('herramienta educativa independiente');
+});
+
+test('each invalid field shows its own error', async ({ phone }) => {
+  await phone.register({ email: 'sin-arroba', password: 'corta' });
+  await phone.sees('Escribe un correo como');
+  await phone.sees('Usa al menos 8 caracteres');
+});
+
+test('a registered e-mail is refused inline, ignoring case and spaces', async ({
+  phone,
+  stack,
+}) => {
+  const { email, password } = await stack.newAccount();
+  await phone.register({ email: ` ${email.toUpperCase()} `, password });
+  await phone.sees('Ese correo ya tiene una cuenta');
+});
+
+test('a mailed code sets a new password', async ({ phone, stack }) => {
+  const { email } = await stack.newAccount();
+  const password = 'otra contraseña';
+  await phone.open();
+  await phone.tap('Ya tengo cuenta');
+  await phone.type('Correo', email);
+  await phone.tap('Olvidé mi contraseña');
+  await phone.tap('Enviar código');
+  const findMail = () => stack.mailbox.find(({ to }) => to === email);
+  await expect.poll(findMail).toBeDefined();
+
+  await phone.type('Código', findMail().text.match(/\d{6}/)[0]);
+  await phone.type('Contraseña nueva', password);
+  await phone.tap('Guardar y entrar');
+  await phone.signOut();
+  await phone.signIn({ email, password });
+  await phone.sees('Siguiente paso');
+});
+
+test("Google sign-in opens the Google address's account", async ({ phone }) => {
+  await phone.open();
+  await phone.tap('Ya tengo cuenta');
+  await phone.tap('Continuar con Google');
+  await phone.tap('Ajustes');
+  await phone.sees('google@pistab.test');
+});
+
+test('acceptance 12: a session completed offline reaches the server on reconnect', async ({
+  phone,
+  stack,
+}) => {
+  const account = await stack.newAccount();
+  async function getServerQuestionIds() {
+    const { data } = await account.api.sync({ cursor: null, changes: [] });
+    return data.records
+      .filter(({ kind }) => kind === 'answer')
+      .map((answer) => answer.data.questionId);
+  }
+  await phone.signIn(account);
+  await phone.setOffline(true);
+  await phone.tab('Teoría');
+  await phone.tap('Sesión de todo el curso');
+  const questions = await phone.finishSession();
+  await phone.tap('Salir');
+  await phone.tab('Inicio');
+  await phone.sees(/Sin conexión · \d+ cambios por enviar/);
+  expect(await getServerQuestionIds()).toEqual([]);
+
+  await phone.setOffline(false);
+  await phone.synced();
+  expect(await getServerQuestionIds()).toEqual(questions.map(({ id }) => id));
+});
+
+test("a second account on the same phone sees none of the first one's progress", async ({
+  phone,
+  stack,
+}) => {
+  await phone.signIn(await stack.newAccount({ premium: true, history: createMasteredHistory() }));
+  await phone.signOut();
+  await phone.signIn(await stack.newAccount());
+  await phone.sees('0 ruedas');
+  await expect(phone.control('Teoría: 0% dominado')).toBeVisible();
+  await expect(phone.control(/Tutor con IA.*Requiere Premium/)).toBeVisible();
+});
+
+test('the reminder setting survives a restart', async ({ phone, stack }) => {
+  await phone.signIn(await stack.newAccount());
+  await phone.tap('Ajustes');
+  await phone.tap('Recordatorio diario', 'switch');
+  await expect(phone.control('Recordatorio diario', 'switch')).toBeChecked();
+  await phone.open();
+  await phone.tap('Ajustes');
+  await expect(phone.control('Recordatorio diario', 'switch')).toBeChecked();
+});
+
+test('account deletion signs out every device', async ({ phone, newPhone, stack }) => {
+  const account = await stack.newAccount({ history: createMasteredHistory() });
+  const otherPhone = await newPhone();
+  await phone.signIn(account);
+  await otherPhone.signIn(account);
+
+  await phone.tap('Ajustes');
+  await phone.tap('Eliminar cuenta');
+  await phone.tap('Eliminar para siempre');
+  await phone.sees('Tu cuenta y sus datos fueron eliminados');
+  await otherPhone.open();
+  await otherPhone.sees('Tu cuenta y sus datos fueron eliminados');
+});
+
+test('a second browser tab reports that the app is already open', async ({ phone, stack }) => {
+  await phone.signIn(await stack.newAccount());
+  const secondTab = await phone.page.context().newPage();
+  await secondTab.goto(stack.url);
+  await expect(secondTab.getByText('abierta en otra pestaña')).toBeVisible();
+});
