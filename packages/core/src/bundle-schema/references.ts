@@ -102,10 +102,10 @@ function questionFaults(bundle: Bundle): Fault[] {
   });
 }
 
-function routeFaults({ routes, questions }: Bundle): Fault[] {
+function findRouteFaults({ routes, questions }: Bundle): Fault[] {
   const known = byId(questions);
-  return faultsOf('route', routes, ({ checkpointQuestionIds }) =>
-    checkpointQuestionIds.map((id) =>
+  return faultsOf('route', routes, ({ checkpointQuestionIds, quizQuestionIds }) =>
+    [...checkpointQuestionIds, ...quizQuestionIds].map((id) =>
       known.get(id)?.retired
         ? `asks question ${id}, which is retired`
         : missing('question', id, known),
@@ -129,6 +129,6 @@ export const referenceFaults = (bundle: Bundle): Fault[] =>
     pageFaults,
     conceptFaults,
     questionFaults,
-    routeFaults,
+    findRouteFaults,
     pictureFaults,
   ].flatMap((rule) => rule(bundle));

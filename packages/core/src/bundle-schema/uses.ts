@@ -18,6 +18,11 @@ export function pictureUses(bundle: Bundle): (RecordName & { imageRef: string })
       imageRef === undefined ? [] : [{ kind: 'question' as const, id, imageRef }],
     ),
     ...bundle.signs.map(({ code, imageRef }) => ({ kind: 'sign' as const, id: code, imageRef })),
+    ...bundle.routes.flatMap(({ id, mapJson, rules }) =>
+      [...mapJson.signs, ...rules.instructions].flatMap(({ imageRef }) =>
+        imageRef === undefined ? [] : [{ kind: 'route' as const, id, imageRef }],
+      ),
+    ),
     ...markdownTexts(bundle).flatMap(({ kind, id, text }) =>
       Array.from(text.matchAll(MARKDOWN_IMAGE), ([, imageRef = '']) => ({ kind, id, imageRef })),
     ),

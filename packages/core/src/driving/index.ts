@@ -1,12 +1,16 @@
-export interface Route {
-  id: number;
-  title: string;
-  mapJson: object;
-  rules: object;
-  checkpointQuestionIds: string[];
-}
-
-/** A practical exam under way. It stays on its device until it ends. */
-export interface OpenPracticalExam {
-  id: string;
-}
+export { ACTOR_SIZES, getParallelTraffic, getPriorityLine, isPresent } from './actors';
+export { CAR_SIZE, getCarPose, getFrontDistance } from './car';
+export * from './controls';
+export { hasStoppedAt } from './counters';
+export * from './geometry';
+export * from './guidance';
+export * from './practical-exam';
+export * from './road';
+export * from './route';
+export * from './route-status';
+export * from './scoring';
+export * from './simulation';
+export type * from './state';
+export { getLightColor } from './traffic-lights';
+export * from './units';
+export * from './violations';

@@ -120,8 +120,29 @@ test('a concept whose questions are all retired is refused', () => {
   expect(() => parseBundle(bundle)).toThrow('concept c1-pare has no live question');
 });
 
+const createRoute = (overrides) => ({
+  id: 4,
+  mapJson: { signs: [] },
+  rules: { instructions: [] },
+  checkpointQuestionIds: [],
+  quizQuestionIds: [],
+  ...overrides,
+});
+
+test('a route shows only signs that the bundle has a picture for', () => {
+  const routes = [createRoute({ mapJson: { signs: [{ imageRef: 'sign-XX-1' }] } })];
+  expect(referenceFaults({ ...changed('questions', {}), routes })).toEqual([
+    { kind: 'route', id: 4, message: 'refers to picture sign-XX-1, which does not exist' },
+  ]);
+});
+
 test('a route asks only live questions', () => {
-  const routes = [{ id: 4, checkpointQuestionIds: ['c1-pare-1', 'c1-pare-2', 'c1-nada-1'] }];
+  const routes = [
+    createRoute({
+      checkpointQuestionIds: ['c1-pare-1', 'c1-pare-2'],
+      quizQuestionIds: ['c1-nada-1'],
+    }),
+  ];
   expect(referenceFaults({ ...changed('questions', { retired: true }), routes })).toEqual([
     { kind: 'route', id: 4, message: 'asks question c1-pare-1, which is retired' },
     { kind: 'route', id: 4, message: 'refers to question c1-nada-1, which does not exist' },
