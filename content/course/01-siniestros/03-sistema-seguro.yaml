@@ -231,6 +231,6 @@ concepts:
         wrong:
           - text: Para que la seguridad ya no dependa de ti
             note: Tu conducta sigue siendo una de las capas; las demás la respaldan, no la reemplazan.
-          - text: Para impedir que lleguen a ocurrir choques
-            note: Barreras y airbags actúan cuando el choque ya ocurrió.
+          - text: Para garantizar que ya no ocurran choques
+            note: Se intenta prevenirlos, pero algunos ocurrirán igual; para esos están las barreras y los airbags.
         explanation: Las protecciones se respaldan entre sí. Ninguna es infalible ni reemplaza a las otras, y tu conducta es una de ellas.
