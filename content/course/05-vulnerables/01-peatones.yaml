@@ -161,7 +161,7 @@ concepts:
         wrong:
           - text: Cargado a la izquierda, para ver antes a quien cruce
             note: Correrte apenas mejora tu vista, y llegas al paso igual de rápido.
-          - text: Con la vista en el paso, para frenar si alguien aparece
+          - text: Al mismo ritmo, listo para frenar si alguien aparece
             note: Si empiezas a frenar cuando aparece, ya no alcanzas a detenerte.
         explanation: El camión puede estar cediendo el paso a alguien que tú todavía no ves. Debes llegar al paso en condiciones de detenerte.
       - variation: 2

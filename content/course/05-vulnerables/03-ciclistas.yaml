@@ -271,7 +271,7 @@ concepts:
         wrong:
           - text: Estacionar, pero no detenerte mientras ella baja
             note: La detención también está prohibida, por breve que sea.
-          - text: Estacionar, y detenerte cuando viene algún ciclista
+          - text: Estacionar, y detenerte solo si viene algún ciclista
             note: La prohibición de detenerse rige aunque la ciclovía esté desocupada.
         explanation: En una ciclovía está prohibido incluso detenerse. Un auto ahí obliga a los ciclistas a salir entre el tránsito.
       - variation: 2
