@@ -39,7 +39,7 @@ pages:
   - key: roja-y-flechas
     title: Luz roja y flechas verdes
     body: |
-      Con **luz roja** te detienes antes de la línea de detención, la raya blanca que antecede al paso de peatones, y no te mueves hasta que aparezca la verde. Da lo mismo la hora o que no venga nadie, y tampoco puedes virar a la derecha si ninguna señal lo autoriza. Pasarse una roja es una infracción **gravísima**.
+      Con **luz roja** fija te detienes antes de la línea de detención, la raya blanca que antecede al paso de peatones, y no te mueves hasta que aparezca la verde. Da lo mismo la hora o que no venga nadie, y tampoco puedes virar a la derecha si ninguna señal lo autoriza. Pasarse una roja es una infracción **gravísima**. La roja intermitente es distinta: equivale a un CEDA EL PASO.
 
       Algunos semáforos agregan una **flecha verde**, que abre el paso en una sola dirección.
 

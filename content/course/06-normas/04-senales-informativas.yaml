@@ -322,8 +322,8 @@ concepts:
         text: Un domingo entras a un tramo con señales naranjas y no ves a nadie trabajando. ¿Dónde debes moderar la velocidad?
         answer: En toda la obra, de principio a fin
         wrong:
-          - text: Donde vea máquinas o materiales en mi pista
+          - text: Recién donde vea máquinas o materiales
             note: La arena o el ripio sueltos pueden notarse cuando ya estás encima.
-          - text: Donde una señal fije una máxima menor
+          - text: Recién donde una señal fije una máxima menor
             note: En una obra se modera la velocidad aunque no haya una cifra señalizada.
         explanation: Aunque no haya personas, puede haber arena, ripio o maquinaria en la vía.

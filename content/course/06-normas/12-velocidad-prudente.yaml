@@ -101,7 +101,7 @@ concepts:
         wrong:
           - text: Una que no superara la mitad de la máxima
             note: No hay una fracción fija; la velocidad depende de cuánto camino se ve.
-          - text: Una que le permitiera doblar sin salir de su pista
+          - text: Cualquiera que le permitiera doblar por su pista
             note: No basta con dominar la curva; también debía poder detenerse ante un imprevisto.
         explanation: El límite es un techo y no una garantía. Donde se ve poco, la velocidad correcta puede ser muy inferior.
   - id: c6-adaptar-velocidad
@@ -249,7 +249,7 @@ concepts:
         text: Avanzas por una calle estrecha, junto a una fila de furgones estacionados que tapan la vereda. No ves a nadie. ¿Con qué criterio eliges la velocidad?
         answer: Poder parar si alguien sale de entre ellos
         wrong:
-          - text: Poder reducir en cuanto note algún movimiento
+          - text: Reducir recién cuando note algún movimiento
             note: Un peligro oculto no da indicios. Cuando lo notes, ya estará delante.
           - text: Guardar tres segundos con el auto de adelante
             note: Esa distancia no te protege de quien aparece por el costado.

@@ -204,8 +204,8 @@ concepts:
         text: A mediodía, una pana te deja en la calzada de un camino rural recto, de doble sentido. ¿Con qué debes advertir a los demás?
         answer: Con el triángulo y las luces de emergencia
         wrong:
-          - text: Con el triángulo y las luces de estacionamiento
-            note: Esas son para la noche o la mala visibilidad. Una pana se avisa con las de emergencia.
+          - text: Con el triángulo y las luces bajas encendidas
+            note: Las bajas son para circular. Una pana se avisa con las de emergencia.
           - text: Con las luces de emergencia y el capó abierto
             note: Ni las luces ni el capó reemplazan al triángulo, tampoco de día.
         explanation: El triángulo avisa antes de que los demás lleguen a tu auto. Las luces de emergencia lo complementan.
