@@ -160,7 +160,7 @@ concepts:
         alt: Rombo amarillo con un arco negro bordeado de bloques
         answer: Encender las luces bajas desde ya
         wrong:
-          - text: Encender las bajas si adentro está oscuro
+          - text: Encender las bajas solo si adentro está oscuro
             note: Se encienden aunque el túnel tenga buena iluminación.
           - text: Encender las luces de emergencia
             note: Dentro de un túnel, esas avisan de un taco o de una pana.

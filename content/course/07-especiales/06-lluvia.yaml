@@ -54,7 +54,7 @@ pages:
   - key: anegada
     title: Charcos y calles inundadas
     body: |
-      Un charco se esquiva, siempre que puedas hacerlo sin riesgo: déjalo a un lado o entre las ruedas. Si tienes que pisarlo, baja la velocidad, y bájala **todavía más si lo pisarás con las ruedas de un solo lado**, porque el agua frena ese costado y desestabiliza el auto. De paso evitas empapar a peatones y ciclistas, o tapar de agua el parabrisas de otro.
+      Un charco se esquiva, siempre que puedas hacerlo sin riesgo: déjalo a un lado o entre las ruedas. Modera la velocidad, y bájala **todavía más si tienes que pisarlo**. Si lo pisas **con las ruedas de un solo lado**, el agua frena ese costado y desestabiliza el auto. De paso evitas empapar a peatones y ciclistas, o tapar de agua el parabrisas de otro.
 
       Con una calle anegada, lo mejor es buscar otra ruta. Si no la hay:
 
@@ -198,7 +198,7 @@ concepts:
         explanation: Los frenos están mojados. Unos toques suaves y repetidos los calientan y evaporan el agua.
       - variation: 3
         situation: true
-        text: Te acercas a un charco largo y poco profundo, sin nadie cerca a quien mojar. ¿En qué caso tienes que bajar más la velocidad?
+        text: Te acercas a un charco largo y poco profundo. ¿En qué caso tienes que ir más lento para que el agua no desvíe el auto hacia un costado?
         answer: Si lo piso con las dos ruedas derechas
         wrong:
           - text: Si lo piso con las cuatro ruedas
