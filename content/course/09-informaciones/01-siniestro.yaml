@@ -99,7 +99,7 @@ concepts:
         text: Un conductor que no había bebido atropella a una persona, que fallece. Se asusta y huye sin avisar. ¿Cómo trata la ley esa fuga?
         answer: Como un delito aparte del atropello
         wrong:
-          - text: Como un delito, si el atropello fue su culpa
+          - text: Como un delito, solo si el atropello fue su culpa
             note: El deber de detenerse y avisar rige con culpa o sin ella.
           - text: Como una infracción gravísima
             note: Es más que una infracción, y puede traer cárcel aunque no haya alcohol.

@@ -108,7 +108,7 @@ pages:
       **Además de la multa**, la licencia se suspende:
 
       - de **5 a 45 días**, desde la primera vez, por gravísimas como pasarse una luz roja o un PARE, manipular el celular o llevar mal a una niña o un niño;
-      - por acumular **dos infracciones graves o gravísimas en 12 meses**, aunque sean faltas distintas y caigan en años diferentes.
+      - por acumular **dos infracciones graves o gravísimas en 12 meses**, aunque sean faltas distintas y caigan en años diferentes. Por ejemplo, ir sin cinturón y no ceder el paso a un peatón son dos graves.
 
       Los plazos crecen si reincides o hay víctimas, y puedes llegar a perder la licencia.
 
@@ -149,7 +149,7 @@ concepts:
       - variation: 3
         situation: true
         text: Antes de partir programaste la ruta en el mapa de tu celular y lo pusiste en un soporte. ¿Qué uso puedes darle en el camino?
-        answer: Solo oír las indicaciones que te va dando
+        answer: Oír las indicaciones que te va dando
         wrong:
           - text: Oírlo, y corregir la ruta en una luz roja
             note: Esperar en un semáforo es parte de la conducción, y tocarlo es manipularlo.
