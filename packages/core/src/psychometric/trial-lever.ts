@@ -1,6 +1,6 @@
 import { LEVER_TRACKS, type LeverTrack } from './lever-tracks';
 import type { Score } from './pass-marks';
-import { divideOrZero, getDistance, type Point, type TrialMode } from './trial';
+import { divideOrZero, getDistance, roundToCentisecond, type Point, type TrialMode } from './trial';
 
 /** Lengths are in board units. */
 export const LEVER_RULES = {
@@ -98,7 +98,7 @@ export function getLeverScore(state: LeverState): Score {
     meanMs: Math.round(divideOrZero(errorMs, errorCount)),
     errors: errorCount,
     accuracy: covered * Math.max(0, 1 - divideOrZero(errorMs, elapsedMs)),
-    errorMs: Math.round(errorMs),
+    errorMs: roundToCentisecond(errorMs),
     covered,
     durationMs: Math.round(elapsedMs),
   };

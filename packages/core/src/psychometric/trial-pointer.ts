@@ -4,6 +4,7 @@ import {
   divideOrZero,
   getDistance,
   offsetPoint,
+  roundToCentisecond,
   type Point,
   type TrialMode,
 } from './trial';
@@ -96,7 +97,7 @@ export function getPointerScore(state: PointerState): Score {
     errors: errorCount,
     accuracy: divideOrZero(hitCount, hitCount + errorCount),
     hits: hitCount,
-    contactMs: Math.round(contactMs),
+    contactMs: roundToCentisecond(contactMs),
     durationMs,
   };
 }

@@ -23,3 +23,6 @@ export function offsetPoint(origin: Point, angleDegrees: number, distance: numbe
 
 export const divideOrZero = (dividend: number, divisor: number) =>
   divisor === 0 ? 0 : dividend / divisor;
+
+/** Totals are scored at the precision that is displayed, so the verdict matches the figure. */
+export const roundToCentisecond = (durationMs: number) => Math.round(durationMs / 10) * 10;

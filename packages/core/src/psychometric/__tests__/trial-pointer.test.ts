@@ -48,7 +48,7 @@ test('a second press in the same hole is an error', () => {
 });
 
 test('contact ends when the hole leaves the window', () => {
-  expect(scoreTaps([{ atMs: 500, holdMs: 20_000 }]).contactMs).toBe(167);
+  expect(scoreTaps([{ atMs: 500, holdMs: 20_000 }]).contactMs).toBe(170);
 });
 
 test('a contact still open at the timeout is counted', () => {
