@@ -83,7 +83,7 @@ test('a locked test still shows its result beside the pass mark', async ({ stack
   await phone.tap('Ver resultado');
 
   await expect(getIndicator(phone, 'meanMs')).toHaveText('350 ms');
-  await phone.sees('Marca: máximo 430 ms');
+  await phone.sees('Marca: máx. 430 ms');
 });
 
 test('the hub shows the attempt count and the best result', async ({ stack, phone }) => {

@@ -38,6 +38,9 @@ export const Instructions = ({ test }: { test: PsychoTest }) => (
         </Row>
       ))}
     </Card>
+    <Text variant="small" tone="neutral">
+      Antes del test harás un calentamiento corto, sin puntaje.
+    </Text>
   </Section>
 );
 

@@ -43,4 +43,4 @@ export const TEST_CONTENT: Record<PsychoTest, TestContent> = {
 };
 
 export const PRACTICE_DISCLAIMER =
-  'Las marcas son las de las máquinas municipales (Decreto 170). En una pantalla táctil, tu resultado es solo de práctica.';
+  'La marca es lo que exige el examen municipal en sus máquinas. En una pantalla táctil, tu resultado es solo de práctica.';

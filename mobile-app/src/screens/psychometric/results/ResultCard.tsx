@@ -1,7 +1,9 @@
 import { meetsLimit, meetsPassMark, PASS_MARKS, type Measure } from '@pista-b/core/psychometric';
 import type { PsychoAttempt, PsychoTest } from '@pista-b/core/records';
-import { Badge, Card, Column, ListCard, ListRow, Row, Text } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Column, ListCard, Row, Text } from '../../../components/ui';
 import { formatDayOfYear } from '../../../text/formats';
+import { spacing } from '../../../theme';
 import { formatAttempt, formatLimit, formatMeasure, MEASURES } from './measure-formats';
 import { getVerdict, VerdictIcon } from './Verdict';
 
@@ -14,18 +16,18 @@ const INDICATORS: Record<PsychoTest, Measure[]> = {
 function IndicatorRow({ attempt, measure }: { attempt: PsychoAttempt; measure: Measure }) {
   const limit = PASS_MARKS[attempt.test].find((candidate) => candidate.measure === measure);
   return (
-    <ListRow
-      title={MEASURES[measure].label}
-      subtitle={limit && `Marca: ${formatLimit(limit)}`}
-      trailing={
-        <Row gap="sm">
-          <Text variant="strong" testID={`indicator-${measure}`} maxFontSizeMultiplier={1.4}>
-            {formatMeasure(attempt, measure)}
-          </Text>
-          {limit && <VerdictIcon isMet={meetsLimit(attempt, limit)} />}
-        </Row>
-      }
-    />
+    <Row wrap gap="xs" style={styles.indicator}>
+      <Column gap="xs" style={styles.labels}>
+        <Text variant="strong">{MEASURES[measure].label}</Text>
+        {limit && <Text variant="small" tone="neutral">{`Marca: ${formatLimit(limit)}`}</Text>}
+      </Column>
+      <Row gap="sm">
+        <Text variant="strong" testID={`indicator-${measure}`}>
+          {formatMeasure(attempt, measure)}
+        </Text>
+        {limit && <VerdictIcon isMet={meetsLimit(attempt, limit)} />}
+      </Row>
+    </Row>
   );
 }
 
@@ -51,3 +53,8 @@ export const ResultCard = ({ attempt }: { attempt: PsychoAttempt }) => (
     </ListCard>
   </>
 );
+
+const styles = StyleSheet.create({
+  indicator: { justifyContent: 'space-between', paddingVertical: spacing.md },
+  labels: { flexShrink: 1 },
+});

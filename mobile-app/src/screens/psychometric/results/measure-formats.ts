@@ -23,9 +23,9 @@ export function formatMeasure(attempt: PsychoAttempt, measure: Measure) {
   return value === undefined ? 'Sin dato' : MEASURES[measure].format(value);
 }
 
-/** "máximo 430 ms" */
+/** "máx. 430 ms" */
 export const formatLimit = ({ measure, bound, value }: Limit) =>
-  `${bound === 'atMost' ? 'máximo' : 'mínimo'} ${MEASURES[measure].format(value)}`;
+  `${bound === 'atMost' ? 'máx.' : 'mín.'} ${MEASURES[measure].format(value)}`;
 
 /** The main figure of `attempt`, such as "312 ms" or "38 aciertos". */
 export function formatAttempt({ test, meanMs, errors, hits, covered = 1 }: PsychoAttempt) {
