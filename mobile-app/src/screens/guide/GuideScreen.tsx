@@ -1,1 +1,38 @@
-export const GuideScreen = () => null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppBar, FixedScreen, Segmented } from '../../components/ui';
+import { spacing } from '../../theme';
+import { DistanceSimulator } from './DistanceSimulator';
+import { GuideSections } from './GuideSections';
+import { SignGrid } from './SignGrid';
+
+const TABS = [
+  { value: 'driving', label: 'Conducir en Chile' },
+  { value: 'signs', label: 'Señales' },
+  { value: 'distance', label: 'Distancia' },
+] as const;
+
+export function GuideScreen() {
+  const [activeTab, setActiveTab] = useState<(typeof TABS)[number]['value']>('driving');
+  return (
+    <FixedScreen
+      header={
+        <>
+          <AppBar title="Guía" />
+          <View style={styles.tabs}>
+            <Segmented options={TABS} value={activeTab} onChange={setActiveTab} />
+          </View>
+        </>
+      }
+    >
+      {activeTab === 'driving' && <GuideSections />}
+      {activeTab === 'signs' && <SignGrid />}
+      {activeTab === 'distance' && <DistanceSimulator />}
+    </FixedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Less than the screen padding, so that the three labels fit one line at a width of 320.
+  tabs: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});
