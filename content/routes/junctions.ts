@@ -122,11 +122,11 @@ export const junctionRoutes: RouteSource[] = [
       'Cede el paso a quienes ya van por la rotonda. Dentro, mantén el volante a la izquierda, y señaliza a la derecha antes de tu salida.',
     pieces: [
       addStreet(60),
-      addRoundabout('second', 3),
+      addRoundabout('second', 4),
       addCheckpoint('c6-salir-de-rotonda-1'),
       addOncomingTraffic([100]),
       addStreet(70),
-      addRoundabout('third', 4),
+      addRoundabout('third', 5),
       addFinish(50),
     ],
     quizQuestionIds: ['c6-entrar-a-rotonda-1', 'c6-salir-de-rotonda-3', 'c6-entrar-a-rotonda-3'],

@@ -70,16 +70,22 @@ interface CrossTraffic {
   count: number;
 }
 
-function createCrossTraffic(origin: Pose, line: number, traffic?: CrossTraffic): Actor[] {
-  if (!traffic) return [];
-  const entry = getArmEntry(movePose(origin, APPROACH_LENGTH), JUNCTION_SIZE, ARMS[traffic.from]);
-  return createPlatoon(traffic.count, {
+function createCrossingCar(origin: Pose, from: CrossTraffic['from']): Omit<Actor, 'trigger'> {
+  const entry = getArmEntry(movePose(origin, APPROACH_LENGTH), JUNCTION_SIZE, ARMS[from]);
+  return {
     kind: 'car',
     path: { origin: entry, segments: [{ length: JUNCTION_SIZE, curvature: 0 }] },
     offset: 0,
     start: -28,
     end: ARM_LENGTH,
     speedKmh: 34,
+  };
+}
+
+function createPriorityTraffic(origin: Pose, line: number, traffic?: CrossTraffic): Actor[] {
+  if (!traffic) return [];
+  return createPlatoon(traffic.count, {
+    ...createCrossingCar(origin, traffic.from),
     trigger: line - TRIGGER_GAP,
     priority: { line, until: JUNCTION_SIZE / 2 },
   });
@@ -94,7 +100,7 @@ export const addStopJunction =
       signs: [createSign('PO-13', line - 55), createSign('RPI-2', line - 2)],
       markings: [{ kind: 'stopLine', distance: line }],
       stops: [{ kind: 'stopSign', line }],
-      actors: createCrossTraffic(origin, line, traffic),
+      actors: createPriorityTraffic(origin, line, traffic),
       instructions: [
         {
           kind: 'slow',
@@ -115,7 +121,7 @@ export const addYieldJunction =
       ...createJunction(origin, 'opposite'),
       signs: [createSign('PO-12', line - 55), createSign('RPI-1', line - 2)],
       markings: [{ kind: 'yieldLine', distance: line }],
-      actors: createCrossTraffic(origin, line, traffic),
+      actors: createPriorityTraffic(origin, line, traffic),
       instructions: [
         {
           kind: 'slow',
@@ -128,15 +134,19 @@ export const addYieldJunction =
     };
   };
 
+/** With no `phases` the light stays green. Otherwise it must be red from 4 s to 10 s. */
 export const addTrafficLight =
   (phases: TrafficLight['phases']): Piece =>
   (start, origin) => {
     const line = start + APPROACH_LENGTH;
+    const trigger = line - 60;
+    const crossTraffic = { ...createCrossingCar(origin, 'left'), start: -40, trigger };
     return {
       ...createJunction(origin, 'opposite'),
       signs: [createSign('PO-11', line - 65)],
       markings: [{ kind: 'stopLine', distance: line }],
-      trafficLights: [{ line, trigger: line - 60, phases }],
+      trafficLights: [{ line, trigger, phases }],
+      actors: phases.length > 0 ? createPlatoon(3, crossTraffic) : [],
       instructions: [
         {
           kind: 'slow',
@@ -164,7 +174,10 @@ export const addTurn =
     const waitingLine = entry + JUNCTION_SIZE / 4;
     return {
       ...junction,
-      actors: createCrossTraffic(origin, waitingLine, { from: 'opposite', count: oncomingCount }),
+      actors: createPriorityTraffic(origin, waitingLine, {
+        from: 'opposite',
+        count: oncomingCount,
+      }),
       turnSignals: [{ side, from: entry - SIGNAL_DISTANCE, to: entry, cancelAt: end }],
       instructions: [
         {

@@ -9,10 +9,17 @@ export type DrivingParams = {
   PracticalReport: { examId: string };
 };
 
+/** The steering buttons sit on the edge where iOS's back swipe starts. */
+const PLAYER_OPTIONS = { gestureEnabled: false };
+
 export const drivingScreens = (
   <>
-    <Stack.Screen name="Route" getComponent={() => RouteScreen} />
-    <Stack.Screen name="PracticalExam" getComponent={() => PracticalExamScreen} />
+    <Stack.Screen name="Route" getComponent={() => RouteScreen} options={PLAYER_OPTIONS} />
+    <Stack.Screen
+      name="PracticalExam"
+      getComponent={() => PracticalExamScreen}
+      options={PLAYER_OPTIONS}
+    />
     <Stack.Screen name="PracticalReport" getComponent={() => PracticalReportScreen} />
   </>
 );

@@ -2,7 +2,7 @@ import { getPriorityLine, hasTrafficBehind } from './actors';
 import { getCarLane, getFrontDistance } from './car';
 import { INDICATOR_CONTROLS, LANE_CONTROLS, STEER_CONTROLS, type Control } from './controls';
 import { hasStoppedAt } from './counters';
-import { MAX_TURN_SPEED_KMH } from './detectors/speed';
+
 import { isWithin } from './geometry';
 import { findNearbyTurn, getSegment, getSide, getSpeedLimitKmh } from './road';
 import type { Instruction, Route } from './route';
@@ -12,30 +12,35 @@ import { convertToKmh } from './units';
 const MIRROR_RANGE = 40;
 /** How far before a turn signal is due the tutorial asks for it. */
 const SIGNAL_CUE_DISTANCE = 50;
-const TUTORIAL_MIN_SPEED_KMH = 12;
+const TUTORIAL_SPEEDS_KMH = { minManoeuvre: 12, maxTurn: 25, minCruise: 30 };
+/** An instruction to slow down or turn is withheld until its target is this near. */
+const INSTRUCTION_RANGE = 120;
+/** A stop within this distance of a stop line is taken as meant for it. */
+const INTENDED_STOP_RANGE = 35;
 
-export type DrivingWarning = 'overLimit' | 'wrongWay' | 'trafficOnLeft';
+export type DrivingWarning = 'overLimit' | 'wrongWay' | 'stoppedShort' | 'trafficOnLeft';
 
 /** As the speedometer shows it. */
 export const getSpeedKmh = ({ car }: DrivingState) => Math.round(convertToKmh(car.speed));
 
-/** The route's next instruction, or a confirmation once the player has carried it out. */
+/** The route's next instruction, from when it is due until the player has carried it out. */
 export function getInstruction(
   { mapJson, rules }: Route,
   { car, counters }: DrivingState,
-): Instruction | undefined {
+): Instruction {
   const instruction =
     rules.instructions.find(({ until }) => getFrontDistance(car) < until) ??
     rules.instructions.at(-1);
-  if (!instruction) return undefined;
+  if (!instruction) throw new Error('rules.instructions must not be empty.');
   const { until, target, laneOffset } = instruction;
   if (rules.stops.some((stop) => stop.line === target && hasStoppedAt(counters, stop))) {
     return { kind: 'straight', text: 'Bien. Sigue cuando no venga nadie', until };
   }
-  if (laneOffset === getCarLane(mapJson.road, car).offset) {
-    return { kind: 'straight', text: 'Sigue por esta pista', until };
-  }
-  return instruction;
+  const isDue =
+    laneOffset === undefined
+      ? target === undefined || target - getFrontDistance(car) <= INSTRUCTION_RANGE
+      : laneOffset !== getCarLane(mapJson.road, car).offset;
+  return isDue ? instruction : { kind: 'straight', text: 'Sigue por tu pista', until };
 }
 
 export function getWarning(
@@ -45,6 +50,12 @@ export function getWarning(
   const { car, counters } = state;
   if (getSpeedKmh(state) > getSpeedLimitKmh(rules, car.distance)) return 'overLimit';
   if (counters.wrongWayMetres > 0) return 'wrongWay';
+  const isStopPending = rules.stops.some(
+    (stop) =>
+      isWithin(stop.line - car.distance, { from: 0, to: INTENDED_STOP_RANGE }) &&
+      !hasStoppedAt(counters, stop),
+  );
+  if (isStopPending && car.speed === 0) return 'stoppedShort';
   const { lanes } = getSegment(road, car.distance);
   const leftLane = lanes[lanes.indexOf(getCarLane(road, car)) - 1];
   return leftLane && hasTrafficBehind(road, state, leftLane.offset, MIRROR_RANGE)
@@ -54,16 +65,18 @@ export function getWarning(
 
 function getTutorialControl(route: Route, state: DrivingState): Control | null {
   const { car } = state;
-  const laneOffset = getInstruction(route, state)?.laneOffset ?? car.targetOffset;
+  const laneOffset = getInstruction(route, state).laneOffset ?? car.targetOffset;
   const laneSide = laneOffset === car.targetOffset ? null : getSide(laneOffset - car.targetOffset);
   const turnSignal = route.rules.turnSignals.find(({ from, to }) =>
     isWithin(car.distance, { from: from - SIGNAL_CUE_DISTANCE, to }),
   );
   const signalSide = laneSide ?? turnSignal?.side;
   if (signalSide && car.indicator?.side !== signalSide) return INDICATOR_CONTROLS[signalSide];
-  if (getSpeedKmh(state) < TUTORIAL_MIN_SPEED_KMH) return 'accelerate';
-  if (turnSignal && getSpeedKmh(state) > MAX_TURN_SPEED_KMH) return 'brake';
-  return laneSide && LANE_CONTROLS[laneSide];
+  const speedKmh = getSpeedKmh(state);
+  if (speedKmh < TUTORIAL_SPEEDS_KMH.minManoeuvre) return 'accelerate';
+  if (laneSide) return LANE_CONTROLS[laneSide];
+  if (turnSignal) return speedKmh > TUTORIAL_SPEEDS_KMH.maxTurn ? 'brake' : null;
+  return speedKmh < TUTORIAL_SPEEDS_KMH.minCruise ? 'accelerate' : null;
 }
 
 /** The control to point out: steering at every turn, and each of the others in the tutorial. */

@@ -4,7 +4,7 @@ import { hasBecomeTrue, type Detector } from './detector';
 
 /** How long the speed warning shows before speeding counts. */
 const SPEEDING_GRACE_MS = 3000;
-export const MAX_TURN_SPEED_KMH = 30;
+const MAX_TURN_SPEED_KMH = 30;
 const DRIVE_TIMEOUT_MS = 6 * 60_000;
 
 export const detectSpeeding: Detector = (transition) =>
