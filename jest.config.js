@@ -1,3 +1,4 @@
+const createNativeProject = require('./test/native/jest-project');
 const nodeProject = require('./test/support/jest-node');
 
 module.exports = {
@@ -8,5 +9,8 @@ module.exports = {
     { ...nodeProject, displayName: 'content', roots: ['<rootDir>/content'] },
     '<rootDir>/services/api',
     { ...nodeProject, displayName: 'integration', roots: ['<rootDir>/test/integration'] },
+    { ...nodeProject, displayName: 'release', roots: ['<rootDir>/test/release'] },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

@@ -1,7 +1,15 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+
+const API_DIRECTORY = join(__dirname, '../../services/api');
+
+export function startProductionServer(databaseUrl) {
+  execFileSync(process.execPath, ['build.mjs'], { cwd: API_DIRECTORY });
+  return startServerProcess([join(API_DIRECTORY, 'dist/index.js')], databaseUrl);
+}
 
 /** Runs `node ...args` on a free loopback port, which the server must log as JSON. */
 export async function startServerProcess(args, databaseUrl) {
