@@ -29,6 +29,8 @@ test.each([
   ['middle number', '6 meses', '45 días', '2 años'],
   ['middle number', 'Tres segundos', 'Un segundo', 'Cinco segundos'],
   ['echoes the stem', 'Miras los neumáticos', 'Haces señas', 'Frenas'],
+  ['starts with No', 'No, nunca', 'Sí, de día', 'Normalmente'],
+  ['the only Sí or No', 'Sí, de día', 'No, nunca', 'No, salvo de noche'],
 ])('"%s" picks "%s" over "%s" and "%s"', (name, ...options) => {
   expect(scoreOf(name, [question(options, 0)])).toMatchObject({ played: 1, score: 100 });
 });

@@ -6,6 +6,7 @@ import { markdownFaults } from './markdown';
 import { pictureFaults } from './pictures';
 import { repeatedOptions, twinStems } from './questions';
 import { shapeFaults } from './shape';
+import { sizeShortfalls } from './size';
 import { wordingFaults } from './wording';
 
 export interface CheckOptions {
@@ -27,7 +28,7 @@ const RECORD_CHECKS = [
 ];
 
 /** Each judges the course, or one chapter, as a whole. */
-const COURSE_CHECKS = [twoOptionExcess, winningGuesses, versionSetBack];
+const COURSE_CHECKS = [sizeShortfalls, twoOptionExcess, winningGuesses, versionSetBack];
 
 export function runChecks(draft: Draft, { chapterId, corrected = [] }: CheckOptions): Problem[] {
   const faults = [

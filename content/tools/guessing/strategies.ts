@@ -61,6 +61,17 @@ const middleNumbers: Strategy['rate'] = ({ options }) => {
 const caution = (option: string) =>
   cautiousWords(option) - boldWords(option) - 2 * cautionWaived(option);
 
+const getYesNoPrefix = (option: string) => /^(Sí|No)(?!\p{L})/u.exec(option)?.[0];
+
+/** Rates 1 an option that is the only "Sí", or the only "No", of a question that offers both. */
+const rateUniquePrefix: Strategy['rate'] = ({ options }) => {
+  const prefixes = options.map(getYesNoPrefix);
+  if (!prefixes.includes('Sí') || !prefixes.includes('No')) return options.map(() => 0);
+  return prefixes.map((prefix) =>
+    Number(prefix !== undefined && prefixes.indexOf(prefix) === prefixes.lastIndexOf(prefix)),
+  );
+};
+
 const byOption =
   (rate: (option: string) => number): Strategy['rate'] =>
   ({ options }) =>
@@ -73,4 +84,6 @@ export const STRATEGIES: Strategy[] = [
   { name: 'without siempre/nunca/solo', rate: byOption((option) => Number(!absolutes(option))) },
   { name: 'middle number', rate: middleNumbers },
   { name: 'echoes the stem', rate: echoes },
+  { name: 'starts with No', rate: byOption((option) => Number(getYesNoPrefix(option) === 'No')) },
+  { name: 'the only Sí or No', rate: rateUniquePrefix },
 ];
