@@ -14,6 +14,9 @@ import {
   topicOf,
 } from './fixture';
 
+// The fixture is below a course's minimum size, which size.test.ts covers.
+jest.mock('../checks/size', () => ({ sizeShortfalls: () => [] }));
+
 function built(course) {
   expect(buildCourse(course.root).problems).toEqual([]);
   return course.bundle();

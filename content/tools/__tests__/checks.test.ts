@@ -12,6 +12,9 @@ import {
   words,
 } from './fixture';
 
+// The fixture is below a course's minimum size, which size.test.ts covers.
+jest.mock('../checks/size', () => ({ sizeShortfalls: () => [] }));
+
 const faultsAfter = (change) => makeCourse().edit(change).faults();
 const withAnswer = (answer) => faultsAfter(({ question }) => (question.answer = answer));
 const withMarkdown = (markdown) => faultsAfter(({ page }) => (page.body += `\n${markdown}`));

@@ -4,9 +4,6 @@ import path from 'node:path';
 import { stringify } from 'yaml';
 import { checkCourse } from '../commands/check';
 
-// The fixture is far below a course's minimum size. size.test.ts covers that check.
-jest.mock('../checks/size', () => ({ sizeShortfalls: () => [] }));
-
 export const TOPIC = 'course/01-siniestros/01-riesgo.yaml';
 
 export const words = (count) => Array(count).fill('señal').join(' ');

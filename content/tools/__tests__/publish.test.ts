@@ -2,6 +2,9 @@ import { buildCourse } from '../commands/build';
 import { publishCourse } from '../commands/publish';
 import { conceptOf, linesOf, makeCourse, oneFault, questionOf } from './fixture';
 
+// The fixture is below a course's minimum size, which size.test.ts covers.
+jest.mock('../checks/size', () => ({ sizeShortfalls: () => [] }));
+
 const FIRST = 'c1-riesgo-a-1';
 
 /** Publishes, and gives the version on which the three written files agree. */

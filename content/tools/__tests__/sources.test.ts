@@ -9,6 +9,9 @@ import {
   topicOf,
 } from './fixture';
 
+// The fixture is below a course's minimum size, which size.test.ts covers.
+jest.mock('../checks/size', () => ({ sizeShortfalls: () => [] }));
+
 test.each([
   ['an unquoted colon', 'answer: Roja', 'answer: Ojo: roja', 'quote text that holds ": "'],
   ['an unquoted #', 'answer: Roja', 'answer: Llamas al #133', '" #" cuts this text short'],
