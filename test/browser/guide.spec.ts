@@ -20,20 +20,20 @@ test.describe('the sign grid', () => {
   test.beforeEach(({ phone }) => phone.tab('Señales'));
 
   test('filters by family', async ({ phone }) => {
-    await expect(phone.control('Pare, RPI-2')).toBeVisible();
+    await expect(phone.control('RPI-2 Pare')).toBeVisible();
     await phone.tap('Transitorias', 'radio');
-    await expect(phone.control('Trabajos en la vía, PT-1')).toBeVisible();
-    await expect(phone.control('Pare, RPI-2')).toBeHidden();
+    await expect(phone.control('PT-1 Trabajos en la vía')).toBeVisible();
+    await expect(phone.control('RPI-2 Pare')).toBeHidden();
   });
 
   test('ignores case and accents in a search', async ({ phone }) => {
     await searchSigns(phone, 'BADEN');
-    await expect(phone.control('Badén, PG-10')).toBeInViewport();
+    await expect(phone.control('PG-10 Badén')).toBeInViewport();
   });
 
   test('finds a sign by its code', async ({ phone }) => {
     await searchSigns(phone, 'pe-12');
-    await expect(phone.control('Peligro, PE-12')).toBeInViewport();
+    await expect(phone.control('PE-12 Peligro')).toBeInViewport();
   });
 
   test('shows an empty state when no sign matches', async ({ phone }) => {
@@ -42,7 +42,7 @@ test.describe('the sign grid', () => {
   });
 
   test("opens a sign's picture, code and meaning", async ({ phone }) => {
-    await phone.tap('Pare, RPI-2');
+    await phone.tap('RPI-2 Pare');
     await phone.sees('Señal RPI-2');
     await expect(phone.control('Señal Pare', 'img')).toBeVisible();
     await phone.sees(course.signs.find(({ code }) => code === 'RPI-2').meaning);

@@ -19,8 +19,10 @@ export function GuideScreen() {
       header={
         <>
           <AppBar title="Guía" />
-          <View style={styles.tabs}>
-            <Segmented options={TABS} value={activeTab} onChange={setActiveTab} />
+          <View style={styles.tabBar}>
+            <View style={styles.tabs}>
+              <Segmented options={TABS} value={activeTab} onChange={setActiveTab} />
+            </View>
           </View>
         </>
       }
@@ -33,6 +35,7 @@ export function GuideScreen() {
 }
 
 const styles = StyleSheet.create({
-  // Less than the screen padding, so that the three labels fit one line at a width of 320.
-  tabs: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  tabBar: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  // `minWidth` keeps the three labels on one line, by overflowing the padding on narrow screens.
+  tabs: { width: '100%', minWidth: 296 },
 });

@@ -7,7 +7,7 @@ export function GuideSections() {
   const { guide } = useCourse();
   return (
     <ScrollBody>
-      <Text tone="neutral">Cómo sacar tu licencia Clase B, de principio a fin.</Text>
+      <Text tone="neutral">Cómo sacar tu licencia Clase B.</Text>
       <ListCard>
         {guide.map(({ id, title }, index) => (
           <ListRow

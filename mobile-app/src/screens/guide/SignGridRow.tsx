@@ -12,11 +12,7 @@ const SignTile = memo(function SignTile({ sign }: { sign: Sign }) {
   const navigation = useNavigation();
   const { code, name, meaning, imageRef } = sign;
   return (
-    <Touchable
-      aria-label={`${name}, ${code}`}
-      onPress={() => navigation.navigate('Sign', { code })}
-      style={styles.tile}
-    >
+    <Touchable onPress={() => navigation.navigate('Sign', { code })} style={styles.tile}>
       <View style={styles.picture}>
         <Picture imageRef={imageRef} maxHeight={PICTURE_HEIGHT} />
       </View>
