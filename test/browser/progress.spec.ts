@@ -7,6 +7,12 @@ const failConcepts = (concepts) =>
     () => false,
   ).records;
 
+function createReactionAttempt(day) {
+  const score = { meanMs: 380, hits: 10, errors: 0, accuracy: 1 };
+  const data = { test: 'reaction', ...score, at: `${day}T15:00:00.000Z`, day };
+  return { kind: 'psychoAttempt', id: randomUUID(), data };
+}
+
 async function openProgress(phone, stack, profile) {
   await phone.signIn(await stack.newAccount(profile));
   await phone.tab('Progreso');
@@ -49,11 +55,8 @@ test('results of different kinds are listed newest first', async ({ phone, stack
   const history = new History(course)
     .at(Date.parse('2026-11-03T15:00:00Z'))
     .passExam('mock')
-    .passRoutes('exam', [{ id: 1 }, { id: 2 }]).records;
-  const at = '2026-11-04T15:00:00.000Z';
-  const score = { meanMs: 380, hits: 10, errors: 0, accuracy: 1 };
-  const data = { test: 'reaction', ...score, at, day: '2026-11-04' };
-  history.push({ kind: 'psychoAttempt', id: randomUUID(), data });
+    .passRoutes('exam', course.routes.slice(0, 2)).records;
+  history.push(createReactionAttempt('2026-11-04'));
   await openProgress(phone, stack, { premium: true, history });
   await expect(phone.control(/de noviembre/)).toHaveText([
     /Test de reacción.*380 ms.*Cumple/,
@@ -62,8 +65,27 @@ test('results of different kinds are listed newest first', async ({ phone, stack
   ]);
 });
 
+test('an exam result opens its review', async ({ phone, stack }) => {
+  await openProgress(phone, stack, { history: new History(course).passExam('mock').records });
+  await phone.tap('Ensayo');
+  await phone.sees('Resultado del ensayo');
+});
+
+test('a practical exam result opens its report', async ({ phone, stack }) => {
+  const history = new History(course).passRoutes('exam').records;
+  await openProgress(phone, stack, { premium: true, history });
+  await phone.tap('Examen práctico');
+  await phone.sees('Informe del examen práctico');
+});
+
+test('a psychometric result opens its test', async ({ phone, stack }) => {
+  await openProgress(phone, stack, { history: [createReactionAttempt('2026-11-04')] });
+  await phone.tap('Test de reacción');
+  await expect(phone.control('Reacción', 'heading')).toBeVisible();
+});
+
 test('a route result shows its score and violation count', async ({ phone, stack }) => {
-  const history = new History(course).passRoutes('single', [{ id: 1 }]).records;
+  const history = new History(course).passRoutes('single', course.routes.slice(0, 1)).records;
   await openProgress(phone, stack, { history });
   await phone.sees('100 puntos · 0 faltas');
 });
@@ -103,14 +125,14 @@ test('a session completed offline at night syncs with its local day', async ({
   const account = await stack.newAccount();
   await phone.page.clock.install({ time: new Date('2026-09-05T23:30:00-04:00') });
   await phone.signIn(account);
-  await phone.page.context().setOffline(true);
+  await phone.setOffline(true);
   await phone.openChapter(1);
   await phone.tap('Comenzar sesión');
   await phone.finishSession();
 
   const nextMorning = new Date('2026-09-06T09:00:00-03:00');
   await phone.page.clock.setSystemTime(nextMorning);
-  await phone.page.context().setOffline(false);
+  await phone.setOffline(false);
   await phone.open();
   await phone.synced();
 

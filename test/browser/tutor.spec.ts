@@ -105,7 +105,7 @@ test('a note is readable after a restart with no connection', async ({ phone, st
 
 test('an offline request shows "Sin conexión" and costs nothing', async ({ phone, stack }) => {
   await openTutor(phone, stack, { wheelCount: 1 });
-  await phone.page.context().setOffline(true);
+  await phone.setOffline(true);
   await phone.tap(concept.title);
   await phone.sees('Sin conexión');
   await expectWheelCount(phone, 1);

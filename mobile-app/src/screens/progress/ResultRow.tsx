@@ -4,16 +4,23 @@ import type { PsychoAttempt } from '@pista-b/core/records';
 import { counted } from '@pista-b/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { Badge, ListRow, Row, Text } from '../../components/ui';
+import { Badge, ListRow, Row, Text, type BadgeProps } from '../../components/ui';
 import { useCourse } from '../../stores/context';
 import { formatDayOfYear } from '../../text/formats';
+import { EXAM_TITLES, formatScore } from '../exams/exam-text';
+import { getVerdict } from '../psychometric/results/Verdict';
 
-const OUTCOME_LABELS: Record<ActivityResult['kind'], { passed: string; failed: string }> = {
-  exam: { passed: 'Aprobado', failed: 'Reprobado' },
-  practicalExam: { passed: 'Aprobado', failed: 'Reprobado' },
-  route: { passed: 'Aprobada', failed: 'Reprobada' },
-  psychoTest: { passed: 'Cumple', failed: 'No cumple' },
-};
+function getOutcomeBadge({ kind, passed }: ActivityResult): BadgeProps {
+  if (kind === 'psychoTest') return getVerdict(passed);
+  const isRoute = kind === 'route';
+  return passed
+    ? {
+        label: isRoute ? 'Aprobada' : 'Aprobado',
+        tone: 'success',
+        icon: 'checkmark-circle-outline',
+      }
+    : { label: isRoute ? 'Reprobada' : 'Reprobado', tone: 'danger', icon: 'close-circle-outline' };
+}
 
 function formatPsychoScore({ test, meanMs, hits = 0, errors }: PsychoAttempt) {
   const errorCountText = counted(errors, 'error', 'errores');
@@ -34,8 +41,8 @@ function useRowProps(result: ActivityResult): ComponentProps<typeof ListRow> {
     case 'exam':
       return {
         icon: 'clipboard-outline',
-        title: result.attempt.kind === 'final' ? 'Examen Final' : 'Ensayo',
-        subtitle: `${result.attempt.points} de ${result.attempt.maxPoints} puntos`,
+        title: EXAM_TITLES[result.attempt.kind],
+        subtitle: formatScore(result.attempt),
         onPress: () => navigation.navigate('ExamResult', { attemptId: result.id }),
       };
     case 'practicalExam':
@@ -68,15 +75,10 @@ function useRowProps(result: ActivityResult): ComponentProps<typeof ListRow> {
 
 export function ResultRow({ result }: { result: ActivityResult }) {
   const rowProps = useRowProps(result);
-  const labels = OUTCOME_LABELS[result.kind];
   return (
     <ListRow {...rowProps}>
-      <Row gap="sm" wrap>
-        {result.passed ? (
-          <Badge tone="success" icon="checkmark-circle-outline" label={labels.passed} />
-        ) : (
-          <Badge tone="danger" icon="close-circle-outline" label={labels.failed} />
-        )}
+      <Row gap="xs" wrap>
+        <Badge {...getOutcomeBadge(result)} />
         <Text variant="small" tone="neutral">
           {formatDayOfYear(result.day)}
         </Text>

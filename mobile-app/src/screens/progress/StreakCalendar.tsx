@@ -1,10 +1,11 @@
 import { currentStreak, longestStreak } from '@pista-b/core/progress';
 import type { Day } from '@pista-b/core/records';
 import { counted } from '@pista-b/core/text';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Column, DayMark, MonthCalendar, Row, Section, Text } from '../../components/ui';
 import { useLearner, useMoment } from '../../stores/study';
 import { formatDayOfYear } from '../../text/formats';
+import { spacing } from '../../theme';
 
 function StreakStatistic({ label, dayCount }: { label: string; dayCount: number }) {
   const value = counted(dayCount, 'día');
@@ -41,7 +42,7 @@ export function StreakCalendar() {
   const [firstDay = today] = [...activeDays.keys()].sort();
   return (
     <Section title="Racha">
-      <Card>
+      <Card style={styles.card}>
         <Row top>
           <StreakStatistic label="Racha actual" dayCount={currentStreak(activeDays, today)} />
           <StreakStatistic label="Mejor racha" dayCount={longestStreak(activeDays)} />
@@ -64,3 +65,7 @@ export function StreakCalendar() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.sm },
+});
