@@ -77,7 +77,7 @@ concepts:
     questions:
       - variation: 1
         text: En Chile se habla de «siniestros» de tránsito en vez de «accidentes». ¿Qué se quiere destacar con esa palabra?
-        answer: Que se pueden prever y evitar
+        answer: Que son previsibles y evitables
         wrong:
           - text: Que alguien los causa con intención
             note: Casi nadie quiere chocar; es un siniestro porque tuvo causas que se podían anticipar.
@@ -185,9 +185,9 @@ concepts:
         text: Un colega maneja sin cinturón y sin pasajeros por un camino desierto. Dice que, si choca, el problema es suyo. ¿Qué le respondes?
         answer: Que lo pagarían hasta quienes no lo conocen
         wrong:
-          - text: Que sería suyo y de su familia, nada más
+          - text: Que sería solo suyo y de su familia
             note: Su familia sufriría, pero el rescate, el hospital y el trabajo perdido pesan sobre toda la sociedad.
-          - text: Que es así, si tiene sus seguros al día
+          - text: Que es así mientras tenga sus seguros al día
             note: Un seguro no cubre todo; quedan el trabajo de los servicios públicos y el dolor de su gente.
         explanation: Todo siniestro mueve ambulancias, policías y hospitales, y golpea a una familia. Por eso el riesgo al volante no es un asunto privado.
       - variation: 2

@@ -177,11 +177,11 @@ concepts:
         explanation: La calle despejada invita a correr y a descuidarse. Sentirte a salvo no es lo mismo que estarlo.
       - variation: 3
         text: ¿En qué días es mayor la siniestralidad en Chile?
-        answer: Los fines de semana, aunque no haya feriado
+        answer: Todos los fines de semana
         wrong:
-          - text: Los fines de semana, solo cuando son largos
+          - text: Solo los fines de semana largos
             note: Los largos salen más en las noticias, pero el riesgo también sube en uno común.
-          - text: Los días hábiles, cuando todos van al trabajo
+          - text: Los días hábiles
             note: Que haya más autos en la calle no los convierte en los días de mayor siniestralidad.
         explanation: No hace falta un feriado. Cualquier sábado o domingo es de más riesgo, igual que las noches y las madrugadas.
   - id: c1-jovenes

@@ -67,7 +67,7 @@ concepts:
         wrong:
           - text: El alcohol y las drogas al conducir
             note: Eso recuerda a la Ley Tolerancia Cero, que es otra cosa.
-          - text: Los choques, por leves que sean
+          - text: Los choques de cualquier gravedad
             note: Busca prevenirlos, pero cuenta con que algunos ocurrirán; el cero es de muertes y lesiones graves.
         explanation: La Visión Cero sabe que habrá errores e incluso choques. Lo que no admite es que le cuesten a alguien la vida o la salud.
       - variation: 2
@@ -85,9 +85,9 @@ concepts:
         text: Oyes en la radio que un conductor iba a exceso de velocidad, chocó con un poste y quedó grave. ¿Es su caso de los que la Visión Cero quiere llevar a cero?
         answer: Sí, aunque sobreviva y la culpa haya sido suya
         wrong:
-          - text: Sí, pero solo si fallece dentro de 48 horas
+          - text: Sí, siempre que fallezca dentro de 48 horas
             note: Ese plazo es para contar fallecidos; una lesión grave ya es inaceptable por sí misma.
-          - text: No, esa meta es para víctimas inocentes
+          - text: No, esa meta se limita a las víctimas inocentes
             note: El enfoque no distingue entre culpables e inocentes; una falta no debe costar la vida ni la salud.
         explanation: Es un principio ético y no un cálculo. El tránsito debe diseñarse y usarse de modo que nadie muera ni quede gravemente herido.
   - id: c1-errar-es-humano
@@ -145,7 +145,7 @@ concepts:
         text: Tu municipalidad dejó así una calle que antes era de 50 km/h. Para el Sistema Seguro, ¿qué dato decide cuál es la velocidad segura ahí?
         picture: c1-calle-calmada
         alt: Una calle con el número 30 pintado en la calzada, un auto y personas en un paso de cebra
-        answer: El golpe que puede resistir un peatón
+        answer: El golpe que resiste un peatón
         wrong:
           - text: Los reflejos de un buen conductor
             note: El enfoque no cuenta con que todos reaccionen bien; diseña para el día en que alguien falle.
@@ -181,11 +181,11 @@ concepts:
       - variation: 2
         situation: true
         text: Te distraes y chocas en un cruce mal diseñado, por el que pasas a diario. Según el Sistema Seguro, ¿qué ocurre con la responsabilidad de quien administra esa vía?
-        answer: Se mantiene, aunque el error fue tuyo
+        answer: Se mantiene
         wrong:
-          - text: Pasa a ti, porque conocías el peligro
+          - text: Pasa a ser tuya
             note: Debías ir atento, pero eso no libera a quien administra la vía.
-          - text: Reemplaza a la tuya, porque falló antes
+          - text: Reemplaza a la tuya
             note: Un mal diseño no te libera de conducir con cuidado.
         explanation: Compartir la responsabilidad no es traspasarla. Cada parte conserva la suya, aunque la otra falle.
       - variation: 3
@@ -208,7 +208,7 @@ concepts:
         text: El conductor que iba delante de ti se durmió, terminó como ves y salió ileso. ¿Cómo evalúa este caso el Sistema Seguro?
         picture: c1-barrera
         alt: Un auto se desvió de su pista y quedó detenido contra una barrera, al borde de un río
-        answer: Funcionó, aunque la conducta haya fallado
+        answer: Funcionó, porque el conductor no se lesionó
         wrong:
           - text: Fracasó, porque no logró impedir el choque
             note: El sistema cuenta con que habrá choques; fracasa cuando alguien muere o queda grave.

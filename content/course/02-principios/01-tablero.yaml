@@ -190,7 +190,7 @@ concepts:
         wrong:
           - text: Sí, así el motor se enfría de a poco
             note: El problema no es el calor; mientras el motor ande, sus piezas rozan sin lubricación.
-          - text: No, debía acelerar suave para subir la presión
+          - text: No, debía acelerarlo un poco
             note: Acelerar no repara la falla y hace que las piezas rocen todavía más.
         explanation: No basta con detener el auto. Lo que hay que detener es el motor, porque se daña con cada vuelta que da sin aceite.
   - id: c2-carga-bateria

@@ -144,7 +144,7 @@ concepts:
         text: Todo el verano rellenaste el refrigerante con pura agua destilada. Ahora el auto pasará una noche bajo cero en Farellones. ¿Qué riesgo corre?
         answer: Que se dañen el motor y el radiador
         wrong:
-          - text: Que le cueste partir, pero sin averiarse
+          - text: Que le cueste partir y nada más
             note: El problema no es la partida, sino el agua que se congela adentro.
           - text: Ninguno, si el nivel está en el máximo
             note: El nivel no protege del hielo; lo que hace falta es suficiente anticongelante.
@@ -153,9 +153,9 @@ concepts:
         text: ¿Por dónde circula el líquido refrigerante mientras el auto anda?
         answer: Por el bloque del motor y el radiador
         wrong:
-          - text: Por el radiador, sin entrar al motor
+          - text: Por el radiador y por fuera del motor
             note: El calor se recoge dentro del motor, en unos canales de su bloque.
-          - text: Por las piezas móviles, junto con el aceite
+          - text: Por las piezas móviles junto con el aceite
             note: El aceite va por otro circuito, el de lubricación, y no se mezcla con el refrigerante.
         explanation: El líquido recoge calor en los canales del motor y lo entrega en el radiador. Por eso son esas dos piezas las que se dañan si se congela.
   - id: c2-monoxido

@@ -85,11 +85,11 @@ concepts:
       - variation: 3
         situation: true
         text: Acabas de pasar a tercera en una avenida y ves un semáforo en rojo dos cuadras más allá. ¿Qué haces con el embrague?
-        answer: Lo suelto, y vuelvo a pisarlo al cambiar de marcha o detenerme
+        answer: Lo suelto hasta que deba cambiar o detenerme
         wrong:
-          - text: Lo mantengo a fondo, para llegar rodando con suavidad
+          - text: Lo mantengo pisado a fondo hasta llegar
             note: Recorrerías dos cuadras con el motor desconectado y menos control.
-          - text: Lo dejo a medio pisar, para poder reaccionar antes
+          - text: Lo dejo a medio pisar mientras me acerco
             note: A medio pisar, el motor queda mal conectado a las ruedas y no ganas nada.
         explanation: El embrague se pisa el tiempo justo. El resto del trayecto conviene llevar el motor conectado a las ruedas.
   - id: c2-direccion
@@ -183,7 +183,7 @@ concepts:
         text: Tu auto tiene ABS, pero los amortiguadores están gastados. Frenas fuerte en una calle de adoquines. ¿Qué puedes esperar?
         answer: Una frenada más larga, con un ABS menos eficaz
         wrong:
-          - text: Una frenada normal, porque el ABS lo compensa
+          - text: Una frenada normal, con el ABS igual de eficaz
             note: El ABS no puede frenar una rueda que va rebotando.
           - text: Una frenada igual de larga, aunque más incómoda
             note: No es solo comodidad, porque con menos contacto hacen falta más metros.

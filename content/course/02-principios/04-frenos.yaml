@@ -97,9 +97,9 @@ concepts:
         text: A tu auto, que es moderno, se le rompe una cañería del líquido de frenos. ¿Con qué frenado cuentas?
         answer: Con parte del freno de pedal y con el de mano
         wrong:
-          - text: Solo con el de mano, pues el pedal no actúa
+          - text: Solo con el freno de mano
             note: Eso ocurría en los autos antiguos, que tenían un solo circuito.
-          - text: Con el mismo de antes, gracias al servofreno
+          - text: Con el mismo de antes gracias al servofreno
             note: El servofreno aumenta tu fuerza, pero no reemplaza el circuito perdido.
         explanation: Los autos modernos tienen dos circuitos, y si uno falla el otro mantiene algo de frenado. El freno de mano es un sistema aparte.
       - variation: 3
@@ -160,12 +160,12 @@ concepts:
         wrong:
           - text: Lo piso y lo suelto varias veces
             note: Bombear interrumpe la frenada, y el ABS ya regula la presión por ti.
-          - text: Lo piso de a poco para no patinar
+          - text: Lo piso de a poco
             note: Frenar de a poco regala metros, y el ABS ya evita el bloqueo.
         explanation: El ABS alivia la presión justo cuando una rueda se bloquea. Tu parte es mantener el pedal a fondo y dirigir.
       - variation: 2
         text: ¿Qué ventaja te da el ABS en una frenada de emergencia?
-        answer: Puedes seguir dirigiendo el auto mientras frenas
+        answer: Mantienes el control de la dirección al frenar
         wrong:
           - text: Las ruedas dejan de girar en menos tiempo
             note: Es al revés, porque el ABS procura que las ruedas sigan girando.
@@ -177,9 +177,9 @@ concepts:
         text: Este testigo se queda encendido mientras conduces. ¿Cómo frenará tu auto?
         picture: c2-testigo-abs
         alt: Testigo amarillo con las letras ABS dentro de un círculo
-        answer: Frenará, pero las ruedas podrán bloquearse
+        answer: Frenará sin la ayuda del antibloqueo
         wrong:
-          - text: Frenará mejor, porque el antibloqueo está activo
+          - text: Frenará mejor gracias al antibloqueo
             note: El testigo amarillo avisa de una falla del sistema, no de que esté actuando.
           - text: Frenará solo con el freno de mano
             note: Una falla del ABS no anula el freno de pedal.
@@ -216,9 +216,9 @@ concepts:
         text: En una emergencia, ¿cómo debe comenzar la frenada en un auto con frenos convencionales?
         answer: Con la mayor fuerza posible sobre el pedal
         wrong:
-          - text: Con suavidad, para aumentar la fuerza al final
+          - text: Con poca fuerza sobre el pedal
             note: Empezar suave desperdicia los metros en que el auto va más rápido.
-          - text: Con una reducción de marcha, antes de tocar el pedal
+          - text: Con una reducción de marcha antes de tocar el pedal
             note: Cambiar de marcha retrasa la frenada cuando no hay tiempo.
         explanation: Con ABS o sin él, una frenada de emergencia parte con toda la fuerza. El pedal se alivia únicamente si las ruedas se bloquean.
   - id: c2-sintomas-frenos
@@ -345,9 +345,9 @@ concepts:
         text: Acabas de cruzar un paso bajo nivel inundado. ¿Qué haces con los frenos?
         answer: Los aplico varias veces mientras avanzo despacio
         wrong:
-          - text: Evito usarlos por unas cuadras, hasta que se sequen
+          - text: Evito usarlos durante unas cuadras
             note: Seguirían húmedos justo cuando los necesites.
-          - text: Me estaciono unos minutos para que escurran
+          - text: Los dejo escurrir unos minutos con el auto estacionado
             note: Con el auto quieto, la humedad se queda en los tambores.
         explanation: El roce de la frenada elimina la humedad. A baja velocidad, además, compruebas sin riesgo cómo responden.
       - variation: 2

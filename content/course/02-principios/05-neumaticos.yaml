@@ -125,7 +125,7 @@ concepts:
       - variation: 2
         situation: true
         text: Tu abuelo te regala su auto, con neumáticos de hace siete años. Tienen surcos de 6 mm y ninguna grieta. ¿Qué haces con ellos?
-        answer: Los cambio todos, aunque se vean bien
+        answer: Los cambio todos
         wrong:
           - text: Los uso hasta que los surcos bajen a 3 mm
             note: La profundidad no es el único criterio, porque también cuenta la edad.
@@ -174,7 +174,7 @@ concepts:
         alt: Testigo con forma de herradura de base dentada, con un signo de exclamación al centro
         answer: Mido la presión de los neumáticos antes de que se calienten
         wrong:
-          - text: Ando un rato para calentar los neumáticos y mido su presión
+          - text: Mido la presión de los neumáticos después de andar un rato
             note: En caliente la lectura sale más alta y te engaña.
           - text: Reviso el nivel del líquido de frenos antes de partir
             note: Los testigos de los frenos son un círculo entre dos arcos.
@@ -244,7 +244,7 @@ concepts:
         wrong:
           - text: En la franja central
             note: El centro se gasta cuando sobra aire.
-          - text: En todo el ancho, por igual
+          - text: En todo el ancho por igual
             note: El desgaste parejo es propio de una presión correcta.
         explanation: Un neumático con poco aire se aplasta y carga el peso en sus orillas.
       - variation: 3
@@ -270,7 +270,7 @@ concepts:
         text: A 100 km/h por la Ruta 5 se te revienta un neumático delantero. Sujetas firme el volante. ¿Qué más haces?
         answer: Freno de forma suave con el pedal
         wrong:
-          - text: Freno a fondo para parar cuanto antes
+          - text: Freno a fondo con el pedal
             note: Una frenada brusca carga el peso en la rueda reventada y desvía el auto.
           - text: Freno de a poco con el freno de mano
             note: El freno de mano puede bloquear las ruedas traseras y hacerte girar.

@@ -261,7 +261,7 @@ concepts:
         text: Cerca de La Serena sales de un banco de camanchaca y vuelves a ver bien, pero podría haber otro más adelante. ¿Qué haces con los neblineros?
         answer: Los apago ahora y los enciendo si vuelve la niebla
         wrong:
-          - text: Los dejo encendidos, por precaución, en todo el tramo
+          - text: Los dejo encendidos por precaución en todo el tramo
             note: No se permiten por si acaso, sino mientras la visibilidad esté reducida.
           - text: Los apago cuando aparezca un vehículo de frente
             note: Deben apagarse al mejorar la visibilidad, venga alguien o no.
@@ -307,11 +307,11 @@ concepts:
       - variation: 3
         situation: true
         text: Felipe reguló con cuidado sus tres espejos. Para salir de donde está estacionado, señaliza, los mira, no ve a nadie y parte. ¿Qué le faltó?
-        answer: Girar la cabeza, porque siempre quedan zonas sin cubrir
+        answer: Girar la cabeza hacia el costado
         wrong:
-          - text: Abrir más los espejos, para no tener puntos ciegos
+          - text: Abrir más los espejos laterales
             note: Ninguna regulación elimina por completo los puntos ciegos.
-          - text: Repasar el espejo interior, que es el más fiel
+          - text: Repasar el espejo interior
             note: Lo que está en un punto ciego no aparece en ningún espejo, por más que lo mire.
         explanation: Los puntos ciegos se revisan mirando directamente, y hay que hacerlo antes de poner el auto en movimiento.
   - id: c2-antes-de-partir
@@ -333,7 +333,7 @@ concepts:
       - variation: 2
         situation: true
         text: Estás regulando los espejos laterales. ¿Qué deben mostrarte?
-        answer: Toda la calzada que puedan abarcar
+        answer: La mayor parte posible de la calzada
         wrong:
           - text: Mitad calzada y mitad tu propio auto
             note: Lo que ocupa tu carrocería se lo quita a la vista del tránsito.
@@ -343,10 +343,10 @@ concepts:
       - variation: 3
         situation: true
         text: Vas a llevar una caja de herramientas pequeña y pesada a pocas cuadras. ¿Dónde la pones?
-        answer: En la maleta, aunque no la vea
+        answer: En la maleta
         wrong:
-          - text: En el asiento trasero, lejos de mí
+          - text: En el asiento trasero
             note: En una frenada saldría lanzada hacia quienes van adelante.
-          - text: En el asiento de al lado, a la vista
-            note: Verla no impide que salga disparada.
+          - text: En el asiento de al lado
+            note: Tenerla a la vista no impide que salga disparada.
         explanation: En la cabina no debe ir nada suelto. Con una frenada brusca, cualquier objeto puede lesionar a alguien.

@@ -319,7 +319,7 @@ concepts:
         wrong:
           - text: Que el auto gire menos de lo acostumbrado
             note: Girar menos es propio de un auto con el peso adelante.
-          - text: Que el auto gire igual, con más agarre
+          - text: Que el auto gire igual y con más agarre
             note: El peso atrás desplaza el centro de gravedad y cambia la respuesta.
         explanation: La carga corre el centro de gravedad hacia atrás. La cola tiende a abrirse y el auto dobla más de lo que le pides.
       - variation: 2
@@ -361,7 +361,7 @@ concepts:
         text: ¿Qué reacción es típica de un vehículo de tracción trasera cuando sus ruedas motrices pierden agarre?
         answer: Da uno o varios coletazos
         wrong:
-          - text: Sigue derecho, sin poder doblar
+          - text: Sigue derecho en vez de doblar
             note: Eso es típico de la tracción delantera.
           - text: Se le endurece el volante
             note: El peso del volante depende de la dirección y de las ruedas delanteras.

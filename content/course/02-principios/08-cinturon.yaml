@@ -97,7 +97,7 @@ concepts:
       - variation: 2
         situation: true
         text: Un amigo se sienta detrás de ti y no se abrocha. Dice que el riesgo es suyo. Tú llevas cinturón. En un choque frontal, ¿a qué te expone?
-        answer: A un golpe por la espalda que puede ser mortal
+        answer: A un golpe mortal, recibido por la espalda
         wrong:
           - text: A un golpe leve, amortiguado por el respaldo
             note: El respaldo no contiene a un adulto lanzado hacia adelante.
@@ -149,7 +149,7 @@ concepts:
         wrong:
           - text: Por encima de un pecho
             note: Sobre un pecho, la banda puede provocar lesiones graves.
-          - text: Por el costado, junto a la axila
+          - text: Por el lado de la axila
             note: Por el costado deja el torso sin sujeción.
         explanation: En el centro del pecho la banda se apoya en hueso y sujeta todo el torso.
   - id: c2-banda-abdominal
@@ -176,11 +176,11 @@ concepts:
         text: Tu hermana tiene siete meses de embarazo y va a viajar contigo. ¿Cómo debe ir?
         answer: Con la banda inferior por debajo del vientre
         wrong:
-          - text: Con la banda inferior floja, sobre el vientre
+          - text: Con la banda inferior floja sobre el vientre
             note: Sobre el vientre, y más si va floja, la banda puede causar lesiones graves.
           - text: Con un cojín entre la banda inferior y el vientre
             note: El cojín deja holgura, y la fuerza del choque llega igual al vientre.
-          - text: Con la banda diagonal, pero sin la inferior
+          - text: Con la banda diagonal y sin la inferior
             note: El cinturón protege con sus dos bandas, también en el embarazo.
         explanation: El embarazo no cambia la regla. Con la banda sobre las caderas, la fuerza la reciben los huesos y no el vientre.
       - variation: 3
@@ -202,17 +202,17 @@ concepts:
       - variation: 1
         situation: true
         text: Acabas de abrocharte el cinturón y oíste el clic. ¿Qué haces a continuación?
-        answer: Lo tiro un poco hacia arriba, para ceñirlo
+        answer: Lo ciño con un tirón hacia arriba
         wrong:
           - text: Lo aflojo hasta que quepa un puño
             note: Esa holgura es distancia que tu cuerpo recorrerá sin freno.
-          - text: Lo dejo como quedó, porque se ajusta al chocar
+          - text: Lo dejo tal como quedó
             note: El cinturón tiene que ir ceñido desde antes del choque.
         explanation: Ese tirón elimina la holgura y deja las dos bandas pegadas al cuerpo.
       - variation: 2
         situation: true
         text: Para ir más cómodo, Hernán le pone una pinza al cinturón y lo deja algo suelto. ¿Qué cambia en un choque frontal?
-        answer: Su cuerpo avanza más y puede dar contra el volante
+        answer: Su cuerpo avanza más hacia el volante
         wrong:
           - text: Su cuerpo se frena de manera más gradual
             note: La holgura no amortigua, porque el cuerpo viaja libre y después se frena de golpe.
@@ -227,7 +227,7 @@ concepts:
         wrong:
           - text: Lo hago coser y reforzar
             note: Un cinturón dañado no se repara, sino que se reemplaza.
-          - text: Lo conservo, si se traba al tirarlo
+          - text: Lo conservo mientras se trabe al tirarlo
             note: Que se trabe con la mano no prueba que resista otro choque.
         explanation: Un cinturón dañado en un siniestro ya no es seguro, aunque su mecanismo parezca funcionar.
   - id: c2-efecto-submarino
@@ -299,7 +299,7 @@ concepts:
         text: Camino a la feria vas a 35 km/h, y tu acompañante quiere soltarse el cinturón. ¿Qué es lo peor que podría pasarle en un choque frontal a esa velocidad?
         answer: Morir por un golpe en la cabeza
         wrong:
-          - text: Sufrir fracturas, sin riesgo vital
+          - text: Sufrir fracturas sin riesgo vital
             note: El peligro de muerte empieza bastante antes del límite urbano.
           - text: Quedar con un esguince cervical
             note: Puede ser mucho peor, porque sin cinturón la cabeza llega al parabrisas.

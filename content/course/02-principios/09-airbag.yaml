@@ -125,9 +125,9 @@ concepts:
         text: Tomás maneja sin cinturón porque su auto tiene seis airbags. En un choque frontal, ¿qué puede esperar del airbag del volante?
         answer: Que lo golpee mientras todavía se está inflando
         wrong:
-          - text: Que lo proteja bien, a velocidad de ciudad
+          - text: Que lo proteja bien a velocidad de ciudad
             note: Sin cinturón el airbag no es eficaz, tampoco en la ciudad.
-          - text: Que le proteja solo la cabeza, y no el pecho
+          - text: Que le proteja solo la cabeza y no el pecho
             note: Sin cinturón, la bolsa puede lesionar justamente la cabeza.
         explanation: La bolsa sale hasta a 300 km/h. El cinturón retiene el cuerpo el instante necesario para que termine de inflarse.
       - variation: 2
@@ -146,9 +146,9 @@ concepts:
         text: Además del cinturón y de las manos bien puestas en el volante, ¿qué necesita el airbag frontal para ser eficaz?
         answer: El apoya cabezas regulado a la altura de las orejas
         wrong:
-          - text: El asiento adelantado, cerca de la bolsa
+          - text: El asiento adelantado hasta quedar cerca de la bolsa
             note: Tan cerca, la bolsa te alcanzaría antes de terminar de inflarse.
-          - text: El respaldo bien reclinado, lejos de la bolsa
+          - text: El respaldo bien reclinado hacia atrás
             note: Esa postura favorece que te deslices bajo el cinturón.
         explanation: El airbag está diseñado para alguien bien sentado. Cinturón, manos y apoya cabezas te mantienen en esa posición.
   - id: c2-airbag-silla-infantil
@@ -175,7 +175,7 @@ concepts:
         wrong:
           - text: No, adelante la silla debe mirar hacia el parabrisas
             note: El error es el asiento elegido, no la orientación de la silla.
-          - text: Sí, porque tuvo la precaución de desactivar el airbag
+          - text: Sí, sin airbag la silla puede ir en el asiento delantero
             note: Eso basta únicamente en un vehículo de cabina simple.
         explanation: La excepción es para vehículos de cabina simple. Si hay asientos traseros, la silla va en ellos.
       - variation: 3

@@ -176,7 +176,7 @@ concepts:
       - variation: 2
         situation: true
         text: Acabas de obtener tu licencia y quieres ayudar a que haya menos siniestros. ¿Cuál es el primer paso?
-        answer: Aceptar que tú también puedes tener uno
+        answer: Aceptar que tú también corres ese riesgo
         wrong:
           - text: Practicar hasta dominar bien el auto
             note: La práctica hace falta, pero quien se cree a salvo usa su habilidad para arriesgarse más.
@@ -186,7 +186,7 @@ concepts:
       - variation: 3
         situation: true
         text: Tu tío lleva años adelantando en una cuesta donde está prohibido, sin chocar nunca. ¿Qué es esperable que haya pasado con su percepción del riesgo?
-        answer: Bajó, aunque el peligro sigue siendo el mismo
+        answer: Bajó, porque hasta ahora le ha resultado
         wrong:
           - text: Se afinó, porque ya conoce bien cada curva
             note: Conocer la cuesta no le dice quién viene en contra; solo dejó de sentir el peligro.
@@ -221,7 +221,7 @@ concepts:
       - variation: 3
         situation: true
         text: Antes de un viaje notas que llevas un factor de riesgo, uno solo. ¿Qué pide la conducción segura?
-        answer: Eliminarlo antes de partir, hasta donde se pueda
+        answer: Procurar eliminarlo antes de partir
         wrong:
           - text: Compensarlo con menos velocidad y más distancia
             note: El factor sigue ahí; ir más lento no quita el sueño ni devuelve la atención.

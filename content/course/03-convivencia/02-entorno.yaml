@@ -172,13 +172,13 @@ concepts:
         wrong:
           - text: Detenerte un instante y mirar bien antes de cruzar
             note: Parar con luz verde y sin motivo sorprende a quien viene detrás.
-          - text: Cruzar pronto, para estar menos tiempo en la esquina
+          - text: Cruzar la esquina lo antes posible
             note: Apurarte te deja menos margen si otra persona se equivoca.
         explanation: Conducir a la defensiva no es renunciar a tu preferencia. Es usarla sabiendo que otra persona puede fallar.
       - variation: 3
         situation: true
         text: Una amiga cumple todas las normas y te pregunta qué más le pide la conducción a la defensiva. ¿Qué le respondes?
-        answer: Contar siempre con que alguien puede fallar
+        answer: Contar siempre con los errores ajenos
         wrong:
           - text: Ceder su preferencia cada vez que vea otro auto
             note: Ir a la defensiva es usar la preferencia con atención, no renunciar a ella.
@@ -198,7 +198,7 @@ concepts:
         wrong:
           - text: Enciendes las luces, y así sabes que te vio
             note: Las luces te hacen más visible, pero no prueban que te haya notado.
-          - text: Te fijas en si sigue quieto, porque eso indica que te vio
+          - text: Te fijas en si sigue quieto, y así sabes que te vio
             note: Puede estar detenido por otro motivo y partir justo cuando pasas.
         explanation: Se puede mirar hacia un lugar sin notar lo que viene. Acércate con una salida preparada por si avanza.
       - variation: 2
@@ -243,7 +243,7 @@ concepts:
         text: El auto A te está adelantando. ¿Qué haces para actuar con solidaridad?
         picture: c3-te-adelantan
         alt: Vas detrás de un camión en un camino de doble sentido. El auto A avanza a tu lado por la pista contraria
-        answer: Te separas del camión para que pueda entrar
+        answer: Te separas del camión para hacerle espacio
         wrong:
           - text: Conservas tu distancia para no confundirlo
             note: Así no le queda lugar para volver, y pasa más tiempo en la pista contraria.

@@ -129,7 +129,7 @@ concepts:
         wrong:
           - text: Baja unos pocos metros
             note: La pérdida es de unos 50 m, la mayor parte de lo que veías.
-          - text: Aumenta, al sumarse las luces
+          - text: Aumenta unos metros
             note: La luz que viene de frente te encandila en vez de ayudarte.
         explanation: En un cruce con luces bajas la visibilidad no supera los 15 o 20 m, aunque ambos lleven bien sus focos.
       - variation: 3

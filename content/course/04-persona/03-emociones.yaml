@@ -141,7 +141,7 @@ concepts:
         text: Un colectivo te encierra y sientes que te sube la rabia. Además de empujarte a actuar por impulso, ¿qué efecto tiene perder el autocontrol?
         answer: Deforma lo que percibes de la situación
         wrong:
-          - text: Te agudiza los sentidos, pero te agota antes
+          - text: Agudiza tus sentidos por un rato
             note: La rabia da sensación de alerta, pero empeora la percepción.
           - text: Te hace ver la escena como un espectador
             note: Esa pasividad es una reacción al estrés excesivo, no a la agresividad.
@@ -179,7 +179,7 @@ concepts:
         wrong:
           - text: La misma exigencia, porque tú no has tomado nada
             note: No haber bebido te libra del alcohol, pero no de la influencia del grupo.
-          - text: Menos exigencia, porque te mantienen alerta
+          - text: Menos exigencia, porque pueden mantenerte alerta
             note: Un grupo alborotado distrae y presiona más de lo que ayuda.
         explanation: Quienes han bebido suelen opinar con más alboroto y agresividad. Tienes que ir con la decisión tomada de decirles que no.
   - id: c4-asumir-culpa
@@ -205,7 +205,7 @@ concepts:
         wrong:
           - text: «Debo cuidarme de quienes frenan mal»
             note: Suena prudente, pero deja todo el error en el otro y no revisa tu distancia.
-          - text: «Reaccioné bien, porque no choqué»
+          - text: «Reaccioné bien y alcancé a parar a tiempo»
             note: Que esta vez alcanzaras no corrige lo que te dejó tan cerca.
         explanation: Para mejorar hay que ver la parte propia en lo que pasó, aunque la otra persona también se haya equivocado.
       - variation: 3
@@ -249,7 +249,7 @@ concepts:
         wrong:
           - text: Acumulará tensión hasta reaccionar con pánico
             note: La represión frecuente apaga la conciencia del riesgo en vez de agrandarla.
-          - text: Verá el riesgo igual, pero tardará más en reaccionar
+          - text: Verá el riesgo igual y tardará más en reaccionar
             note: Lo que se deteriora es justamente su capacidad de ver el riesgo.
         explanation: Reprimir a menudo reduce la conciencia del riesgo y aumenta la tendencia a correrlo, con lo que sube mucho la probabilidad de un siniestro.
   - id: c4-formacion-reaccion

@@ -73,11 +73,11 @@ concepts:
       - variation: 1
         situation: true
         text: Tras una cerveza marcas 0,2 g/l en un alcotest personal. ¿Qué indica ese resultado sobre tu capacidad para conducir?
-        answer: Que ya está alterada, aunque no llegues al rango que se sanciona
+        answer: Que ya está alterada sin llegar al rango sancionado
         wrong:
-          - text: Que sigue intacta, porque los efectos parten sobre 0,3 g/l
+          - text: Que sigue intacta mientras no pases de 0,3 g/l
             note: Sobre 0,3 g/l empiezan las sanciones; los efectos aparecen desde 0,1 g/l.
-          - text: Que ya está alterada, y además arriesgas una suspensión
+          - text: Que ya está alterada y arriesgas una suspensión
             note: La conducción bajo la influencia del alcohol se sanciona desde 0,31 g/l.
         explanation: Que una tasa no se sancione no la hace segura. Con 0,1 g/l ya aumenta la confianza y baja la prudencia.
       - variation: 2
@@ -130,7 +130,7 @@ concepts:
         text: En un asado, tu cuñado bebió y, para probar que puede manejar, camina por una línea sin tambalearse. ¿Por qué no sirve esa prueba?
         answer: Porque el juicio falla antes que los movimientos
         wrong:
-          - text: Porque el equilibrio falla primero, pero vuelve pronto
+          - text: Porque el equilibrio falla primero y vuelve pronto
             note: Lo primero que falla es la mente; la parte motriz se afecta después.
           - text: Porque el alcohol tarda una hora en llegar a la sangre
             note: Llega en unos 5 minutos; lo que tarda una hora es la tasa máxima.
@@ -159,7 +159,7 @@ concepts:
         wrong:
           - text: Disminuye la absorción del alcohol
             note: Eso lo hace la comida; el gas tiene el efecto contrario.
-          - text: Cambia el sabor, nada más
+          - text: Cambia solo el sabor del trago
             note: Además del sabor, cambia cómo pasa el alcohol a la sangre.
         explanation: Las bebidas carbonatadas favorecen que el estómago absorba el alcohol, aunque el trago se sienta más suave.
       - variation: 3
@@ -206,7 +206,7 @@ concepts:
         wrong:
           - text: Ya llegó a su máximo, y tardará horas en bajar
             note: El máximo llega cerca de una hora después de beber.
-          - text: Aún está en cero, pero subirá de golpe
+          - text: Aún está en cero, y subirá de golpe
             note: Bastan 5 minutos para que el alcohol se detecte en la sangre.
         explanation: El alcohol pasa a la sangre en unos 5 minutos y sigue aumentando durante cerca de una hora.
   - id: c4-eliminacion-alcohol
@@ -219,11 +219,11 @@ concepts:
       - variation: 1
         situation: true
         text: Bebiste en un almuerzo. Horas después tomas un café cargado y sales a trotar. ¿Cómo cambia el ritmo al que baja tu tasa de alcohol?
-        answer: Sigue igual que si no hicieras nada
+        answer: Sigue igual que antes
         wrong:
-          - text: Se acelera un poco, aunque no basta para manejar
+          - text: Se acelera durante un rato
             note: Ni el café ni el ejercicio lo aceleran, ni siquiera un poco.
-          - text: Se hace más lento, porque te deshidratas
+          - text: Se hace un poco más lento
             note: El ritmo es constante; estos remedios caseros no lo cambian.
         explanation: El cuerpo metaboliza el alcohol a un ritmo constante. Lo único que baja la tasa es el paso del tiempo.
       - variation: 2

@@ -112,7 +112,7 @@ concepts:
         wrong:
           - text: Recorre más metros con el freno ya pisado
             note: Ese tramo depende de la velocidad, el auto y el pavimento, que son los mismos.
-          - text: Frena antes, pero con más brusquedad
+          - text: Frena antes y con más brusquedad
             note: La marihuana retrasa la reacción en vez de adelantarla.
         explanation: La marihuana alarga el tiempo de reacción, y con él aumenta la distancia total de detención.
       - variation: 3
@@ -137,13 +137,13 @@ concepts:
         wrong:
           - text: Insegura y llena de dudas
             note: La cocaína infla la confianza en vez de quitarla.
-          - text: Rápida, pero muy concentrada
+          - text: Rápida y muy concentrada
             note: La concentración disminuye, aunque la persona sienta lo contrario.
         explanation: Es un estimulante que lleva a sobrestimar la propia capacidad, a competir con los demás y a aceptar más riesgos.
       - variation: 2
         situation: true
         text: Un conductor consume cocaína para aguantar un viaje nocturno a Antofagasta y siente que maneja mejor que nunca. ¿Qué ocurre en realidad?
-        answer: Se concentra menos, aunque se sienta más despierto
+        answer: Se siente más despierto, pero se concentra menos
         wrong:
           - text: Se concentra mejor, pero se vuelve más agresivo
             note: La agresividad es real, pero la concentración disminuye.

@@ -176,7 +176,7 @@ concepts:
         wrong:
           - text: Se amplía y capta demasiadas cosas a la vez
             note: Puedes sentir agobio, pero el campo de atención se reduce.
-          - text: Se agudiza, aunque te cansas antes
+          - text: Se agudiza y capta mejor los detalles
             note: Eso puede ocurrir con un estrés moderado, no con uno muy alto.
         explanation: El estrés excesivo produce rigidez mental. Te aferras a ciertos pensamientos o acciones y dejas de ver el resto.
   - id: c4-antihistaminicos
@@ -209,8 +209,8 @@ concepts:
         text: Tomas un antihistamínico que no te da sueño. Hoy debes manejar y piensas agregar por tu cuenta un jarabe para la tos. ¿Hay riesgo en esa mezcla?
         answer: Sí, aunque tomes cada uno en su dosis normal
         wrong:
-          - text: Sí, pero se evita tomándolos con una hora de diferencia
+          - text: Sí, salvo que los tomes con una hora de diferencia
             note: Una hora después el primero sigue actuando, así que igual se mezclan.
-          - text: No, el riesgo está en mezclarlo con alcohol
+          - text: No, aunque con alcohol sí lo habría
             note: El alcohol no es el único problema; otro medicamento también puede sumar efectos.
         explanation: Un antihistamínico combinado con otros medicamentos, o con alcohol, puede producir efectos inesperados. Consulta antes a un profesional.

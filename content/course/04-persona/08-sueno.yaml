@@ -135,11 +135,11 @@ concepts:
       - variation: 2
         situation: true
         text: Tras horas de viaje bostezas, tienes la boca seca y empiezas a sentir frío. ¿Qué haces mientras buscas dónde parar?
-        answer: Abres un poco la ventana, aunque te dé más frío
+        answer: Abres un poco la ventana
         wrong:
-          - text: Templas el auto, para que no se te entuman las manos
+          - text: Subes un poco la calefacción
             note: Es lo que pide el cuerpo, pero el calor aumenta la somnolencia.
-          - text: Recirculas el aire, para mantener la temperatura
+          - text: Pones el aire en recirculación
             note: Sin aire fresco, el encierro te adormece todavía más.
         explanation: Ese frío es un síntoma del cansancio. El aire fresco te ayuda a llegar sin dormirte hasta un lugar donde descansar.
       - variation: 3
@@ -198,9 +198,9 @@ concepts:
         text: Con sueño, te tomas una bebida energética en un servicentro y sigues viaje. ¿Qué puede pasar cuando se acabe su efecto?
         answer: Que el sueño vuelva de golpe
         wrong:
-          - text: Que el sueño vuelva de a poco, con bostezos
+          - text: Que el sueño vuelva de a poco
             note: No cuentes con un aviso gradual, porque puede aparecer repentinamente.
-          - text: Que quedes con nervios, pero sin sueño
+          - text: Que quedes con nervios y sin sueño
             note: El estimulante tapa el sueño por un rato, pero no lo elimina.
         explanation: Es el efecto rebote. La necesidad de dormir sigue ahí y reaparece de repente al terminar el estímulo.
       - variation: 2
@@ -252,10 +252,10 @@ concepts:
         text: Conduces con mucha fatiga al final de un turno largo. ¿Qué pasa con tu respuesta a los sonidos del tránsito?
         answer: Oyes menos, pero un bocinazo puede hacerte frenar de golpe
         wrong:
-          - text: Oyes más, y hasta los ruidos suaves te distraen
+          - text: Oyes más, y hasta un ruido suave puede distraerte
             note: La sensibilidad auditiva disminuye con la fatiga.
-          - text: Oyes igual, porque la fatiga afecta la vista y no el oído
-            note: Afecta a los dos sentidos.
+          - text: Oyes y respondes igual, aunque ves peor
+            note: La fatiga afecta tanto la vista como el oído.
         explanation: La fatiga apaga la audición y, a la vez, provoca reacciones bruscas y desproporcionadas ante un ruido repentino.
   - id: c4-descansos
     title: Pausas en viajes largos

@@ -121,7 +121,7 @@ concepts:
         text: ¿Qué es la «zona de incertidumbre» de un peatón?
         answer: El espacio a su alrededor, hacia el que podría moverse
         wrong:
-          - text: El sector junto al auto en que los espejos no lo muestran
+          - text: El sector junto al auto en que los espejos podrían no mostrarlo
             note: Ese es un punto ciego del vehículo.
           - text: El tramo en que no está claro quién tiene preferencia
             note: No depende de la preferencia; acompaña al peatón dondequiera que esté.
@@ -129,19 +129,19 @@ concepts:
       - variation: 2
         situation: true
         text: Una joven con audífonos camina por el borde de la vereda, mirando el celular. Vas a pasar junto a ella. ¿Cómo te anticipas?
-        answer: Reduces la velocidad como si fuera a cruzar
+        answer: Reduces como si fuera a cruzar
         wrong:
-          - text: Le das un toque suave de bocina para que te note
+          - text: Le das un toque suave de bocina
             note: Con audífonos puede no oírte, y tú llegarías igual de rápido.
-          - text: La observas, para frenar apenas pise la calzada
+          - text: La observas y frenas apenas pise la calzada
             note: Si esperas a que baje, puede faltarte distancia para detenerte.
         explanation: Está aislada del tránsito y a un paso de tu pista. Lo único que depende de ti es llegar a su lado más despacio.
       - variation: 3
         situation: true
         text: En la Ruta 5 ves a un hombre parado en la berma, a pocos metros de una pasarela. ¿Con qué debes contar?
-        answer: Con que ignore la pasarela, aunque sea una infracción
+        answer: Con que ignore la pasarela y cometa una infracción
         wrong:
-          - text: Con que cruce por abajo, porque tiene la preferencia
+          - text: Con que cruce por abajo usando su preferencia
             note: No tiene preferencia; cruzar sin usar la pasarela es una falta, aunque frecuente.
           - text: Con que cruce por arriba al ver que vienes cerca
             note: No sabes si te vio, y no usar la pasarela es una de las faltas más comunes.
@@ -157,7 +157,7 @@ concepts:
         text: El camión está detenido y tu pista se ve despejada. ¿Cómo sigues?
         picture: c5-cebra-camion
         alt: Calle de dos pistas en un sentido. Un camión está en la derecha, justo antes de un paso de cebra, y tú vienes por la izquierda
-        answer: Mucho más lento, aunque no veas a nadie en el paso
+        answer: Mucho más lento, para alcanzar a parar ante el paso
         wrong:
           - text: Cargado a la izquierda, para ver antes a quien cruce
             note: Correrte apenas mejora tu vista, y llegas al paso igual de rápido.
@@ -176,9 +176,9 @@ concepts:
         explanation: Un vehículo detenido en ese punto es el aviso de un peatón oculto. Si te equivocas, pierdes unos segundos; si lo ignoras, puedes atropellarlo.
       - variation: 3
         text: Un furgón para ante un paso de cebra. Por la otra pista, Camila sigue a 45 km/h, muy atenta, porque no ve a nadie cruzando. ¿Actúa bien?
-        answer: No, tenía que ir lo bastante lento para detenerse antes del paso
+        answer: No, tenía que ir en condiciones de detenerse
         wrong:
-          - text: Sí, porque respeta el límite urbano y va lista para frenar
+          - text: Sí, le bastaba con respetar el límite urbano
             note: Cuando vea asomar a alguien tras el furgón, ya no alcanzará a detenerse.
           - text: No, tenía que dejar un metro y medio de separación
             note: Quien cruza recorrerá toda su pista; lo que debe cambiar es su velocidad.
@@ -236,7 +236,7 @@ concepts:
         wrong:
           - text: Que unos metros más allá hay un paso de cebra
             note: Esa señal muestra a la persona caminando sobre franjas.
-          - text: Que empieza un paseo solo para peatones
+          - text: Que desde ahí solo pueden pasar peatones
             note: Un rombo amarillo advierte de un peligro; no te prohíbe el paso.
         explanation: Es la señal de zona de peatones. No marca un punto de cruce, así que debes ir despacio en todo el sector.
       - variation: 2
@@ -254,11 +254,11 @@ concepts:
       - variation: 3
         situation: true
         text: A la salida de una fonda, un hombre que se tambalea amaga con cruzar a mitad de cuadra. La preferencia es tuya. ¿Qué haces?
-        answer: Aminoras y le das el paso, aunque no le toque
+        answer: Aminoras y le das el paso
         wrong:
           - text: Aminoras y le indicas con las luces que espere
             note: Una persona ebria puede no entender el aviso o reaccionar al revés.
-          - text: Aminoras y pasas tú primero, para no confundirlo
+          - text: Aminoras y pasas tú primero
             note: No puedes prever cuándo dará el siguiente paso ni hacia dónde.
         explanation: Sus movimientos son impredecibles. Vale más regalarle la preferencia que arriesgar un atropello.
   - id: c5-caminar-sin-vereda
@@ -309,9 +309,9 @@ concepts:
         text: Te dan luz verde, pero un hombre que bajó a la calzada con su propia luz verde va recién por la mitad. ¿Qué establece la ley?
         answer: Él conserva la preferencia hasta llegar al otro lado
         wrong:
-          - text: La preferencia pasa a ser tuya, pero es prudente cederla
+          - text: La preferencia pasa a ser tuya y decides si se la cedes
             note: Esperarlo no queda a tu criterio; el derecho es suyo.
-          - text: Él comete una falta, pero igual debes esperarlo
+          - text: Él comete una falta, aunque igual debes esperarlo
             note: No comete ninguna falta, porque empezó a cruzar cuando le correspondía.
         explanation: Quien inició el cruce de forma reglamentaria conserva su derecho aunque cambie el semáforo. Tú partes cuando haya pasado.
       - variation: 2
@@ -319,7 +319,7 @@ concepts:
         text: Estacionaste y la farmacia queda en la esquina opuesta de un cruce común, en diagonal. No vienen autos. ¿Cómo debes llegar?
         answer: Cruzando una calle y luego la otra, por sus pasos
         wrong:
-          - text: En diagonal, para estar menos tiempo en la calzada
+          - text: Cruzando en diagonal, por el centro del cruce
             note: Cruzar en diagonal está prohibido y te expone al tránsito de las dos calles a la vez.
           - text: Por la mitad de la cuadra, lejos de los autos que viran
             note: Ahí nadie espera a un peatón; debes usar los pasos.

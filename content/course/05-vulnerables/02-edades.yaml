@@ -96,13 +96,13 @@ concepts:
         wrong:
           - text: Das un toque corto de bocina y pasas despacio por su lado
             note: Si no oye tu motor, quizá tampoco oiga la bocina, y podría moverse hacia ti.
-          - text: Te acercas de a poco, hasta que te sienta y se aparte
+          - text: Te acercas de a poco hasta que te sienta y se aparte
             note: Si no oye, acercarte solo aumenta el peligro.
         explanation: Una dificultad auditiva no se ve. Mantén la distancia y dale tiempo hasta que note tu presencia.
       - variation: 3
         situation: true
         text: Una mujer joven, sin bastón ni distintivo, tantea con el pie el borde de la vereda. No sabes si tiene algún impedimento. ¿Debes bajar ya la velocidad?
-        answer: Sí, aunque sea solo una sospecha tuya
+        answer: Sí, basta con que lo sospeches
         wrong:
           - text: No, basta con vigilarla y llevar el pie sobre el freno
             note: Si empiezas a frenar cuando baja a la calzada, puede faltarte distancia.
@@ -163,11 +163,11 @@ concepts:
       - variation: 2
         situation: true
         text: Delante de ti, una conductora mayor deja pasar varias oportunidades de entrar a una rotonda. ¿Cómo la ayudas?
-        answer: Te quedas atrás, sin darle ningún aviso
+        answer: Te quedas atrás sin darle ningún aviso
         wrong:
           - text: Le haces una seña amable cuando sea seguro entrar
             note: Aunque sea amable, la empuja a actuar con tu cálculo y no con el suyo.
-          - text: Te pones a su lado para que entre contigo
+          - text: Te pones a su lado y entran juntos
             note: Le tapas la vista y le sumas otro vehículo que vigilar.
         explanation: Con tiempo suficiente, decide tan bien como cualquiera. Toda presión le quita justamente ese tiempo.
       - variation: 3
@@ -176,7 +176,7 @@ concepts:
         wrong:
           - text: Comete bastantes más errores que ella
             note: La desventaja aparece con el apuro; con tiempo, desaparece.
-          - text: Se arriesga más, por exceso de confianza
+          - text: Se arriesga bastante más que ella
             note: En general, las personas mayores conducen con prudencia.
         explanation: Lo que la edad quita es rapidez, no criterio. Por eso darles tiempo elimina buena parte del riesgo.
   - id: c5-desarrollo-infantil
@@ -248,7 +248,7 @@ concepts:
         wrong:
           - text: Durante los recreos y la hora de colación
             note: En esos momentos los estudiantes suelen estar dentro del recinto.
-          - text: En plena clase, con la calle despejada
+          - text: Mientras los estudiantes están en clases
             note: El cuidado se mantiene, pero a esa hora hay pocos niños en la calle.
         explanation: A la entrada y a la salida se juntan niños apurados, furgones y autos detenidos que los tapan.
   - id: c5-senales-de-ninos

@@ -90,9 +90,9 @@ concepts:
       - variation: 2
         situation: true
         text: Llevas una cuadra detrás de un ciclista que pedalea derecho, pegado a la orilla. ¿Qué puedes concluir?
-        answer: Nada, porque sin espejos quizá ni sabe que estás ahí
+        answer: Que no hay cómo saber si te vio
         wrong:
-          - text: Que te vio y se orilló para que lo adelantes
+          - text: Que te vio y te está dando el paso
             note: Ir por la orilla es su posición normal; no prueba que te haya visto.
           - text: Que seguirá recto mientras no saque un brazo
             note: Puede desviarse o virar y olvidarse de señalizar.
@@ -172,11 +172,11 @@ concepts:
       - variation: 3
         situation: true
         text: Camino a Farellones vas a pasar a varios ciclistas, en un día sin viento. ¿En qué tramo es más probable que uno se tambalee?
-        answer: En una subida, por el esfuerzo
+        answer: En una subida
         wrong:
-          - text: En una bajada recta, por la rapidez
+          - text: En una bajada recta
             note: Con impulso la bicicleta va más estable; el vaivén aparece al pedalear con fuerza.
-          - text: En un plano, porque se relaja
+          - text: En un plano
             note: En plano y a ritmo parejo es donde mejor mantiene la línea.
         explanation: Al subir se pedalea con más fuerza y la bicicleta oscila. Ahí, igual que con viento fuerte, el metro y medio es más necesario.
   - id: c5-ciclista-en-cruce
@@ -194,7 +194,7 @@ concepts:
         wrong:
           - text: Lo adelantas a metro y medio y viras con precaución
             note: Aunque guardes la distancia, al virar le cortas el camino.
-          - text: Lo adelantas y te detienes en la esquina para cederle el paso
+          - text: Lo adelantas y le cedes el paso en la esquina
             note: No se adelanta a un ciclista justo antes de un cruce; además quedaría en tu punto ciego.
         explanation: Al virar pierdes la preferencia. Desde atrás lo tienes siempre a la vista y sus caminos no se cortan.
       - variation: 2
@@ -214,9 +214,9 @@ concepts:
         text: Vas a seguir derecho y alcanzas a una ciclista a metros de un cruce. Ella no ha hecho ninguna señal y hay espacio de sobra. ¿Cuándo la adelantas?
         answer: Pasado el cruce
         wrong:
-          - text: Ahora, antes de la esquina
+          - text: Antes del cruce
             note: Justo antes del cruce ella podría virar sin haber avisado.
-          - text: En el cruce, que es más ancho
+          - text: En pleno cruce
             note: El cruce es precisamente donde puede cambiar de dirección.
         explanation: Un ciclista puede querer virar y olvidar la señal. Recién después de la intersección sabes hacia dónde va.
   - id: c5-senales-de-brazo
@@ -281,7 +281,7 @@ concepts:
         alt: Tu auto está estacionado en la calzada. Por su costado derecho, entre el auto y la vereda, pasa una ciclovía
         answer: Que mire la ciclovía en ambos sentidos antes de abrir
         wrong:
-          - text: Que abra de a poco, para que alcancen a advertirlo
+          - text: Que vaya abriendo la puerta de a poco
             note: Una puerta entreabierta ya basta para botar a un ciclista.
           - text: Que abra cuando enciendas las luces de emergencia
             note: Esas luces no anuncian que se abrirá una puerta; lo que evita el golpe es mirar.
@@ -290,7 +290,7 @@ concepts:
         text: Hay taco y la ciclovía está vacía. ¿Quién puede circular por ella?
         answer: Un estudiante que va a clases en patines
         wrong:
-          - text: Un repartidor en moto, a paso de bicicleta
+          - text: Un repartidor que va despacio en moto
             note: Tener dos ruedas o ir despacio no convierte a una moto en un ciclo.
           - text: Un feriante en su triciclo motorizado
             note: Aunque sea lento y no tenga carrocería, es un vehículo motorizado.

@@ -127,9 +127,9 @@ concepts:
         text: Alcanzas a un huaso que cabalga por la orilla, en tu mismo sentido. En contra viene una fila de autos. ¿Qué haces?
         answer: Lo sigues de lejos hasta que termine la fila
         wrong:
-          - text: Lo sigues de cerca, para adelantar en menos tiempo
+          - text: Lo sigues de cerca hasta que termine la fila
             note: Un auto encima puede asustar al caballo y te deja sin margen.
-          - text: Lo pasas muy despacio, sin salir de tu pista
+          - text: Lo pasas muy despacio sin salir de tu pista
             note: Dentro de tu pista no te queda una distancia lateral prudente.
         explanation: Para pasar a un caballo necesitas abrirte, y para eso la pista contraria debe estar libre. Mientras tanto, no te acerques.
       - variation: 3
@@ -167,7 +167,7 @@ concepts:
         alt: Rombo amarillo con la silueta de una vaca
         answer: Te detienes y dejas que se aparten por su cuenta
         wrong:
-          - text: Te detienes y los apartas con destellos, sin hacer ruido
+          - text: Te detienes y los apartas con cambios de luces
             note: Las luces pueden espantar a los animales en cualquier dirección, también hacia ti.
           - text: Te detienes y los apartas con toques suaves de bocina
             note: Aunque sea suave, la bocina puede asustarlos.

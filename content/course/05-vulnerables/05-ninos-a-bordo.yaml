@@ -196,11 +196,11 @@ concepts:
       - variation: 2
         situation: true
         text: Tu hija de 3 años llora en su silla y faltan cuatro cuadras de calles tranquilas. La abuela, que va atrás, quiere calmarla. ¿Qué le pides?
-        answer: Que la deje tal como va, aunque llore hasta llegar
+        answer: Que la deje tal como va hasta llegar
         wrong:
-          - text: Que le afloje un poco el arnés, sin sacarla de la silla
+          - text: Que le afloje un poco el arnés de la silla
             note: Con el arnés flojo, la silla deja de sujetarla bien en un choque.
-          - text: Que la siente a su lado, con el cinturón abrochado
+          - text: Que la siente a su lado y le abroche el cinturón
             note: A los 3 años el cinturón del auto no le sirve, y la silla es obligatoria.
         explanation: La silla se usa en todo tipo de viaje y hasta el final. Si hay que calmarla, primero detén el auto en un lugar seguro.
       - variation: 3
@@ -236,9 +236,9 @@ concepts:
         text: Tu hijo cumplió 2 años y pesa 13 kg. Su silla admite ir mirando hacia atrás hasta los 18 kg, y le sobra altura. ¿Qué conviene hacer?
         answer: Dejarla como está hasta que alcance el límite
         wrong:
-          - text: Girarla hacia adelante, porque ya tiene la edad
+          - text: Girarla hacia adelante desde ahora
             note: Los 2 años son un mínimo, no la fecha para girarla.
-          - text: Girarla solo para los viajes por la ciudad
+          - text: Girarla solo en los viajes dentro de la ciudad
             note: En la ciudad también hay choques, y a contramarcha va mejor protegido.
         explanation: La recomendación es viajar mirando hacia atrás todo el tiempo que la silla lo permita, según su peso y su altura.
       - variation: 3
@@ -281,11 +281,11 @@ concepts:
       - variation: 3
         situation: true
         text: Pruebas una silla acreditada y queda firme, pero tapa la hebilla del cinturón de tu hija de 10 años, que ocupa el único otro puesto trasero. ¿Qué haces?
-        answer: Descartas esa silla, aunque esté acreditada
+        answer: Descartas esa silla y pruebas otra
         wrong:
-          - text: Pasas a tu hija adelante, con el cinturón bien ajustado
+          - text: Pasas a tu hija adelante y le ajustas el cinturón
             note: Hasta cumplir 12 años debe viajar atrás.
-          - text: Aflojas un poco el anclaje, hasta liberar la hebilla
+          - text: Aflojas un poco el anclaje hasta liberar la hebilla
             note: Una silla floja deja de proteger.
         explanation: Al elegir una silla cuenta todo el grupo que viaja. No debe interferir con el cinturón ni con la silla de nadie más.
   - id: c5-instalar-silla
@@ -317,11 +317,11 @@ concepts:
         explanation: El cinturón es uno de los tres sistemas válidos para fijar una silla. Lo decisivo es instalarla como dice su manual.
       - variation: 3
         text: Un niño va con el arnés bien ajustado en una silla acreditada, pero la silla se desliza sobre el asiento. ¿Qué corresponde hacer?
-        answer: Soltar la silla, revisar su manual y volver a fijarla
+        answer: Soltar la silla y volver a fijarla según su manual
         wrong:
-          - text: Sumarle un segundo sistema de anclaje, de refuerzo
+          - text: Reforzar la silla con un segundo sistema de anclaje
             note: Otro sistema no corrige una mala instalación; uno solo, bien puesto, basta.
-          - text: Apretar más el arnés, para compensar ese juego
+          - text: Apretarle más el arnés al niño
             note: El arnés une al niño con la silla, y la silla suelta se va con él.
         explanation: La silla debe quedar firme al asiento, instalada como dice su manual. Mal puesta, da una falsa sensación de seguridad.
   - id: c5-paso-al-cinturon
@@ -345,9 +345,9 @@ concepts:
       - variation: 2
         situation: true
         text: Tu hija ya cumplió 9 años. Al probar el cinturón sin silla, la banda le roza el cuello y los pies le cuelgan. ¿Qué haces?
-        answer: Sigues llevándola en silla, pese a su edad
+        answer: Sigues llevándola en silla
         wrong:
-          - text: Le pasas la banda bajo el brazo, lejos del cuello
+          - text: Le pasas la banda bajo el brazo
             note: La banda debe cruzar por la mitad del hombro; bajo el brazo no le sujeta el tronco.
           - text: Le pones a la banda un protector acolchado
             note: Deja de rozarle, pero el cinturón sigue pasando por donde no debe.

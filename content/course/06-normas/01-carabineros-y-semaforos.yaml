@@ -79,7 +79,7 @@ concepts:
         text: Llegas a un cruce y esto es lo que ves desde tu auto. ¿Qué corresponde hacer?
         picture: c6-carabinero-costado-roja
         alt: Un carabinero de costado en la calzada y, a su lado, un semáforo con la luz roja encendida
-        answer: Avanzar, aunque la luz siga en rojo
+        answer: Avanzar con la luz en rojo
         wrong:
           - text: Esperar hasta que se encienda la verde
             note: Mientras un carabinero dirige, el semáforo deja de decidir quién pasa.
@@ -120,7 +120,7 @@ concepts:
         wrong:
           - text: Que tu sentido tiene el paso libre
             note: La espalda detiene igual que el pecho; el paso es de quienes lo ven de costado.
-          - text: Que cruces despacio, cediendo a tu derecha
+          - text: Que cruces despacio y cedas a tu derecha
             note: La regla de la derecha no rige mientras Carabineros dirige el cruce.
         explanation: Aunque no te esté mirando, su espalda es una orden de detención. En ese momento circula la calle que lo ve de costado.
       - variation: 2
@@ -140,9 +140,9 @@ concepts:
       - variation: 3
         situation: true
         text: Esperas frente a una carabinera que te mira. Ella gira y queda de perfil hacia ti, sin hacer ningún gesto. ¿Qué significa?
-        answer: Que ya puedes avanzar
+        answer: Que es tu turno de avanzar
         wrong:
-          - text: Que te prepares, pero sin partir aún
+          - text: Que te prepares sin partir aún
             note: Ese aviso se da con un brazo en alto.
           - text: Que sigas esperando una seña de su mano
             note: No hace falta otra seña; la postura es la orden.
@@ -206,8 +206,8 @@ concepts:
         alt: Tu auto enfrenta luz verde. Pasado el cruce quedan 6 metros libres hasta el último auto de una fila
         answer: Espero donde estoy hasta que la fila avance
         wrong:
-          - text: Cruzo despacio, porque mi auto cabe en ese espacio
-            note: No basta con que quepa; deben quedar al menos 10 metros libres.
+          - text: Cruzo despacio y ocupo el espacio que queda
+            note: No basta con que tu auto quepa; deben quedar al menos 10 metros libres.
           - text: Entro hasta la mitad del cruce y espero ahí
             note: Si cambia la luz, quedas bloqueando a la otra calle.
         explanation: La verde permite pasar cuando hay 10 metros despejados después del cruce, y aquí hay 6.
@@ -232,7 +232,7 @@ concepts:
         text: Vas a 50 km/h y la luz cambia a amarilla cuando te faltan unos 5 metros para el cruce. ¿Qué corresponde?
         answer: Seguir con cuidado hasta salir del cruce
         wrong:
-          - text: Frenar con fuerza, porque aún no entro al cruce
+          - text: Frenar con fuerza antes de entrar al cruce
             note: En 5 metros no alcanzas a parar, y quedarías dentro del cruce.
           - text: Frenar suave, aunque quede pasado de la línea
             note: Terminarías detenido en el cruce justo cuando parte la otra calle.
@@ -251,7 +251,7 @@ concepts:
         text: Entraste a un cruce ancho con luz verde y, cuando vas por la mitad, se enciende la amarilla. ¿Cuál es tu situación?
         answer: Puedo terminar de cruzar, sin cometer infracción
         wrong:
-          - text: Debo terminar de cruzar, pero cometo una infracción
+          - text: Debo terminar de cruzar, aunque cometo una infracción
             note: No hay falta; la norma prevé que la amarilla te sorprenda adentro.
           - text: Debo detenerme si aún puedo hacerlo con seguridad
             note: Eso vale antes de entrar; adentro, parar bloquea el cruce.
@@ -357,7 +357,7 @@ concepts:
         alt: Un semáforo con la luz amarilla parpadeando
         answer: Bajar la velocidad y cruzar con atención
         wrong:
-          - text: Detenerme, porque enseguida viene la roja
+          - text: Detenerme y esperar la luz roja
             note: Eso anuncia la amarilla fija; la intermitente advierte un peligro.
           - text: Detenerme por completo, mirar y luego cruzar
             note: Esta luz no obliga a detenerse, sino a acercarse despacio.

@@ -385,11 +385,11 @@ concepts:
         text: Te acercas a una isla de tránsito que tiene esta señal en la punta. ¿Qué pasos están habilitados?
         picture: sign-RO-6c
         alt: Disco azul con dos flechas blancas unidas arriba, que bajan en diagonal
-        answer: Los dos, y puedo elegir cualquiera
+        answer: Los dos, sin distinción
         wrong:
-          - text: El derecho, pues el izquierdo viene en contra
+          - text: Solo el de la derecha
             note: Si hubiera que pasar por la derecha, el disco tendría una sola flecha.
-          - text: Los dos, pero el izquierdo es para retornar
+          - text: Los dos, con el izquierdo como retorno
             note: La señal no reserva ninguno de los lados para una maniobra.
         explanation: Es Paso vértice. La isla separa pistas de un mismo sentido y las dos están habilitadas.
       - variation: 3
@@ -419,7 +419,7 @@ concepts:
         wrong:
           - text: Seguir de frente
             note: La placa da el sentido de la otra calle, pero no te obliga a tomarla.
-          - text: Ninguna, pues solo orienta
+          - text: Ninguna
             note: Es una señal reglamentaria, aunque no tenga anillo rojo.
         explanation: Esa calle tiene un solo sentido, hacia tu derecha. Si viraras a la izquierda, irías contra el tránsito.
       - variation: 2

@@ -196,7 +196,7 @@ concepts:
         wrong:
           - text: Para rodear una minirrotonda en ese mismo punto
             note: La minirrotonda se señala con un disco azul.
-          - text: Para tomar tres curvas cerradas, una tras otra
+          - text: Para tomar tres curvas cerradas seguidas
             note: Varias curvas seguidas se anuncian con una flecha que serpentea.
         explanation: Es Proximidad de rotonda. Por ser un rombo amarillo, avisa antes de que llegues a ella.
   - id: c6-senal-curvas

@@ -221,9 +221,9 @@ concepts:
         alt: Cuadrado azul con una bicicleta y unas líneas blancas, cruzado por una barra roja
         answer: Se acaba su franja, y pueden incorporarse a mi pista
         wrong:
-          - text: Se les prohíbe seguir, y deben detenerse y bajarse
+          - text: Ya no pueden seguir, y deben detenerse y bajarse
             note: La prohibición muestra la bicicleta tachada dentro de un anillo rojo.
-          - text: Se les prohíbe salir de su franja hacia mi pista
+          - text: Ya no pueden salir de su franja hacia mi pista
             note: Un panel azul tachado no prohíbe nada, sino que marca un término.
         explanation: Es Fin ciclobanda. Los ciclistas pierden su espacio propio y pasan a compartir la calzada contigo.
       - variation: 2

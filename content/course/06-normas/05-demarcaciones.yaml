@@ -134,7 +134,7 @@ concepts:
         alt: Tu auto va detrás de un camión en un camino con una línea blanca sin cortes al centro
         answer: No, hasta que cambie la demarcación
         wrong:
-          - text: Sí, porque va a menos de la mitad del límite
+          - text: Sí, mientras vaya a menos de la mitad del límite
             note: La lentitud del otro vehículo no crea una excepción.
           - text: No, hasta que él se cargue a la berma
             note: Aunque te deje espacio, la línea sigue sin poder traspasarse.
@@ -153,7 +153,7 @@ concepts:
         text: ¿Qué te permite una línea blanca segmentada entre dos pistas?
         answer: Traspasarla, siempre que avise y no cree un riesgo
         wrong:
-          - text: Traspasarla, pero solo para esquivar un obstáculo
+          - text: Traspasarla, solo si debo esquivar un obstáculo
             note: También sirve para un cambio de pista normal.
           - text: Traspasarla, con preferencia una vez que señalizo
             note: Señalizar es obligatorio, pero no te da preferencia.
@@ -252,7 +252,7 @@ concepts:
         text: Camino a un paso cordillerano, el eje pasa de blanco segmentado a amarillo segmentado. ¿Qué cambia para ti?
         answer: Nada, se puede traspasar igual que antes
         wrong:
-          - text: Desde ahí queda prohibido adelantar
+          - text: Desde ahí ya no se puede adelantar
             note: Lo que prohíbe traspasar es el trazo continuo, no el color.
           - text: Desde ahí es obligatorio usar cadenas
             note: El color de la línea no ordena usar cadenas.
@@ -277,9 +277,9 @@ concepts:
         text: Llegas en auto a esta luz roja y no hay bicicletas ni motos a la vista. ¿Dónde te detienes?
         picture: c6-dos-lineas-de-detencion
         alt: En tu pista hay primero una línea A, luego un recuadro con una bicicleta pintada y después una línea B
-        answer: Antes de la línea A, sin pisarla
+        answer: Justo antes de la línea A
         wrong:
-          - text: Antes de la línea B, porque la zona está vacía
+          - text: Justo antes de la línea B
             note: La zona debe quedar libre para quienes lleguen durante la roja.
           - text: Con las ruedas sobre la línea A
             note: La línea no se pisa; todo el auto queda antes de ella.
@@ -373,7 +373,7 @@ concepts:
         text: Felipe estaciona cinco minutos sobre un área achurada, sin bajarse y sin tapar ninguna pista. ¿Cómo evalúas lo que hizo?
         answer: Mal, porque ahí no se puede ni siquiera circular
         wrong:
-          - text: Mal, porque ahí se permite parar solo a dejar pasajeros
+          - text: Mal, porque ahí se puede parar solo a dejar pasajeros
             note: Tampoco sirve para eso; el achurado debe quedar vacío.
           - text: Bien, porque sigue al volante y no estorba
             note: Quedarse en el auto no levanta la prohibición.

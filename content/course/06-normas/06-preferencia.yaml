@@ -112,7 +112,7 @@ concepts:
         text: En una esquina con PARE y muy buena visibilidad, Ignacio baja a paso de peatón, ve que no viene nadie y cruza. ¿Cumplió?
         answer: No, las ruedas siempre tienen que quedar quietas
         wrong:
-          - text: Sí, porque no había nadie a quien dejar pasar
+          - text: Sí, sin nadie a la vista podía seguir rodando
             note: Eso bastaría ante un CEDA EL PASO, no ante un PARE.
           - text: No, tenía que esperar al menos tres segundos
             note: La detención debe ser completa, pero no tiene una duración fija.
@@ -132,7 +132,7 @@ concepts:
         wrong:
           - text: Parar un instante y mirar a ambos lados
             note: La detención es obligatoria únicamente si se acerca alguien.
-          - text: Nada, porque rige solo cuando viene alguien más
+          - text: Seguir al mismo ritmo, sin necesidad de reducir
             note: Igual debes llegar más lento, para poder parar si aparece un vehículo.
         explanation: El CEDA EL PASO pide llegar en condiciones de detenerte. Si no hay a quién ceder, continúas.
       - variation: 2
@@ -176,9 +176,9 @@ concepts:
       - variation: 2
         situation: true
         text: Vas por una calle ancha de Rancagua. En un cruce sin señales se acerca una moto por tu derecha, desde una calle más angosta. Ambos siguen derecho. ¿Quién cede?
-        answer: Yo, por el lado desde el que ella viene
+        answer: Yo, por tenerla a mi derecha
         wrong:
-          - text: La moto, porque sale de la calle menor
+          - text: La moto, por salir de la calle menor
             note: En la ciudad, el ancho de la calle no da preferencia.
           - text: Quien llegue al cruce en segundo lugar
             note: El orden de llegada no decide la preferencia.
@@ -208,9 +208,9 @@ concepts:
         alt: Un cruce en el campo. Por la ruta principal, A llega desde tu izquierda y B desde tu derecha
         answer: A los dos autos
         wrong:
-          - text: Al auto B, que viene por mi derecha
+          - text: Solo al auto B
             note: En el campo, la vía principal tiene preferencia en sus dos sentidos.
-          - text: Al auto A, que pasa más cerca
+          - text: Solo al auto A
             note: También atravesarás la pista de B, que va por la principal.
         explanation: En zona rural manda la jerarquía de los caminos. Quien sale del secundario espera a todo el tránsito del principal.
       - variation: 2
@@ -317,11 +317,11 @@ concepts:
       - variation: 1
         situation: true
         text: Sales del estacionamiento de un supermercado. Por la calle viene una ciclista desde tu izquierda y por la acera, un peatón. ¿Quién pasa antes que tú?
-        answer: Tanto el peatón como la ciclista
+        answer: Los dos
         wrong:
-          - text: El peatón, pero no la ciclista
+          - text: Solo el peatón
             note: La regla de la derecha no corre al salir de un estacionamiento.
-          - text: La ciclista, pero no el peatón
+          - text: Solo la ciclista
             note: La acera sigue siendo de los peatones frente a una salida de autos.
         explanation: Quien se incorpora a la circulación cede a todos los que ya están en ella, a pie o sobre ruedas.
       - variation: 2
@@ -331,7 +331,7 @@ concepts:
         alt: Tu auto señaliza a la izquierda detrás de un camión detenido. El auto A viene un poco más atrás por la pista vecina
         answer: A, y todos los que vengan por ella
         wrong:
-          - text: Yo, porque voy más adelante y señalicé
+          - text: Yo, desde que señalizo el cambio
             note: Ni la posición ni el intermitente te dan derecho a entrar.
           - text: Un auto de cada pista, por turnos
             note: Alternarse es una cortesía, no una obligación.
@@ -341,7 +341,7 @@ concepts:
         text: Paraste diez segundos junto a la solera para dejar a tu hermana. Señalizas para partir y ves venir un auto por detrás. ¿Quién debe ceder?
         answer: Yo, por breve que haya sido la detención
         wrong:
-          - text: Él, porque yo voy adelante y ya avisé
+          - text: Él, desde que enciendo el intermitente
             note: Ni la posición ni el intermitente te dan el paso.
           - text: Yo, pero solo si llegué a apagar el motor
             note: Basta una detención, con el motor andando, para perder la preferencia.
@@ -366,9 +366,9 @@ concepts:
         text: Un carro de Bomberos con sirena se acerca por detrás, en tu misma pista. ¿Qué haces?
         answer: Despejo la pista y, si hace falta, paro
         wrong:
-          - text: Me detengo de inmediato ahí, para que me esquive
+          - text: Me detengo de inmediato donde estoy
             note: Detenido en medio de la pista te conviertes en un obstáculo.
-          - text: Sigo en mi pista, para ser predecible
+          - text: Sigo delante de él sin cambiar de ritmo
             note: Delante de él le cierras el camino; necesita que te corras a un lado.
         explanation: Lo esencial es dejarle un pasillo. La detención viene después, si es necesaria para que termine de pasar.
       - variation: 3

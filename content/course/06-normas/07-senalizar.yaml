@@ -90,7 +90,7 @@ concepts:
         text: Quieres pasarte a la pista izquierda, pero en el espejo ves una moto que está por sobrepasarte. ¿Cuándo enciendes el intermitente?
         answer: Después de que pase y vea la pista libre
         wrong:
-          - text: De inmediato, para que sepa lo que pienso hacer
+          - text: De inmediato, antes de que me alcance
             note: Puede creer que te cruzarás ya, y frenar o esquivarte de golpe.
           - text: Cuando la tenga justo a mi costado
             note: Con la moto al lado todavía no puedes cambiarte, y la señal puede asustarla.
@@ -128,7 +128,7 @@ concepts:
         text: Tomás señaliza durante varios segundos para cambiarse de pista, pero el auto que viene por ella, algo más atrás, no reduce. ¿Quién tiene la preferencia?
         answer: El otro, por mucho que Tomás señalice
         wrong:
-          - text: Tomás, porque va más adelante y avisó con tiempo
+          - text: Tomás, por avisar con tiempo
             note: Facilitar el cambio es buena convivencia, pero la señal no da preferencia.
           - text: El otro, hasta que Tomás señalice por 30 metros
             note: Ninguna anticipación le da el paso ni lo libera de tener precaución.
@@ -205,7 +205,7 @@ concepts:
         wrong:
           - text: Para que doble a la izquierda
             note: Ese viraje se avisa con el brazo horizontal.
-          - text: Para pasarlo, pues me da el paso
+          - text: Para pasarlo por la izquierda
             note: Ninguna señal de brazo invita a adelantar.
         explanation: El brazo hacia abajo cumple el papel de las luces de freno.
       - variation: 3
@@ -285,7 +285,7 @@ concepts:
         text: Don Luis da un toque de bocina en cada esquina sin semáforo de su barrio, «por si viene alguien». ¿Es correcto?
         answer: No, se usa solo ante un peligro concreto
         wrong:
-          - text: Sí, porque su fin es prevenir un siniestro
+          - text: Sí, basta con que busque prevenir un siniestro
             note: Además tiene que ser estrictamente necesario, y una rutina no lo es.
           - text: No, salvo que lo haga en horario diurno
             note: La regla de la bocina no depende de la hora.

@@ -152,7 +152,7 @@ concepts:
       - variation: 3
         situation: true
         text: Ibas a tres segundos de una camioneta cuando empieza a llover. Ambos bajan de 100 a 80 km/h. ¿Qué haces con tu cuenta?
-        answer: Le sumo tiempo, aunque ahora voy más lento
+        answer: Le sumo tiempo, porque cambió el clima
         wrong:
           - text: La mantengo, porque ya bajé la velocidad
             note: Tres segundos son para buenas condiciones, a cualquier velocidad.
@@ -168,11 +168,11 @@ concepts:
       - variation: 1
         situation: true
         text: Viajas a La Serena con dos autos de amigos, por un camino de una pista por sentido. ¿Cómo deben ir?
-        answer: Separados, de modo que otro auto quepa entre ustedes
+        answer: Separados por un espacio donde quepa otro auto
         wrong:
-          - text: Juntos y por la derecha, para ocupar poco camino
+          - text: Juntos y bien cargados a la derecha
             note: Obligarían a un adelantamiento muy largo y peligroso.
-          - text: Juntos y con las luces encendidas, como caravana
+          - text: Juntos en caravana y con las luces encendidas
             note: Encender luces no los exime de dejar espacio.
         explanation: Quien adelanta necesita poder volver a su pista después de cada vehículo. La ley exige dejarle ese lugar.
       - variation: 2
@@ -216,7 +216,7 @@ concepts:
         text: Hay neblina en un camino de una pista por sentido y te acercas a una loma. ¿En qué parte de tu pista te ubicas?
         answer: Hacia el borde derecho
         wrong:
-          - text: Junto al eje, para guiarme por él
+          - text: Junto al eje de la calzada
             note: Es donde primero aparecerá quien venga invadiendo tu lado.
           - text: Justo al centro
             note: Desaprovechas un margen que puede evitar un choque frontal.
@@ -254,7 +254,7 @@ concepts:
         wrong:
           - text: La separación, solo si veo a alguien adentro
             note: Desde atrás cuesta ver a los ocupantes, y también puede salir un peatón.
-          - text: Nada, porque 30 cm bastan a esa velocidad
+          - text: Nada, aunque pase a 30 cm de los autos
             note: Esa medida es la separación máxima de la cuneta al estacionar.
         explanation: Una puerta abierta ocupa mucho más que 30 centímetros, y no avisa.
       - variation: 3
@@ -278,19 +278,19 @@ concepts:
         text: Vas a la velocidad máxima por la pista izquierda de una autopista, y la derecha está despejada. ¿Qué es lo recomendable?
         answer: Pasarme a la derecha y dejar libre la otra
         wrong:
-          - text: Seguir ahí, para evitar un cambio de pista
-            note: Ese cambio sí hace falta, porque despeja la pista de sobrepaso.
+          - text: Seguir ahí mientras vaya a la máxima
+            note: Ir a la máxima no justifica ocupar la pista de sobrepaso.
           - text: Seguir ahí y dejar la otra a los más lentos
             note: La pista derecha es para todos, también para quien va al límite.
         explanation: Dejar libre la izquierda permite que los sobrepasos ocurran por donde todos los esperan.
       - variation: 2
         situation: true
         text: En una calle urbana de un solo sentido y dos pistas, Sofía recorre varias cuadras por la izquierda sin sobrepasar a nadie. ¿Puede hacerlo?
-        answer: Sí, en esa calle puede usar cualquiera
+        answer: Sí, en esa calle sirve cualquiera
         wrong:
-          - text: Sí, pero solo si va a virar a la izquierda
+          - text: Sí, siempre que vaya a virar a la izquierda
             note: No necesita un motivo; también puede seguir derecho por ahí.
-          - text: No, para eso se necesitan tres pistas
+          - text: No, podría si hubiera tres pistas
             note: Que la calle urbana sea de un solo sentido ya es suficiente.
         explanation: En la ciudad, una calzada de un solo sentido es uno de los casos en que se permite circular por la izquierda.
       - variation: 3
@@ -315,7 +315,7 @@ concepts:
         alt: Tres pistas. Una flecha lleva tu auto desde la pista derecha hasta la izquierda en una sola diagonal
         answer: No, antes debo circular por la pista central
         wrong:
-          - text: Sí, porque las dos líneas son segmentadas
+          - text: Sí, puedo cruzar las dos líneas segmentadas
             note: Cada línea se puede traspasar, pero no las dos de corrido.
           - text: Sí, siempre que vaya a virar en la esquina
             note: Necesitar un viraje no crea una excepción.
@@ -325,7 +325,7 @@ concepts:
         text: Vas por la pista izquierda de tres y notas que la calle donde debías virar a la derecha está a 30 metros. ¿Qué haces?
         answer: Me cambio de a una pista y viro en otra esquina
         wrong:
-          - text: Señalizo y cruzo ambas, pues tengo los 30 metros
+          - text: Señalizo y cruzo ambas pistas en esos 30 metros
             note: Los 30 metros son para señalizar; no permiten cruzar dos pistas de una vez.
           - text: Me detengo a esperar que ambas queden libres
             note: Bloquearías tu pista, y cruzarlas de corrido seguiría prohibido.

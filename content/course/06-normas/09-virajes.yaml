@@ -137,11 +137,11 @@ concepts:
         text: Vas a entrar a una calle de un solo sentido, y tres cuadras después doblarás a la izquierda. ¿Qué trayectoria corresponde ahora?
         picture: c6-derecha-dos-trayectorias
         alt: Tu auto vira a la derecha. La trayectoria A termina en la pista más lejana y la B, en la más cercana a la esquina
-        answer: La B, y más adelante me cambio de pista
+        answer: La B
         wrong:
-          - text: La A, para ahorrarme un cambio de pista
+          - text: La A
             note: La pista se elige después de virar, no durante el giro.
-          - text: Cualquiera, porque van en el mismo sentido
+          - text: Cualquiera de las dos
             note: El viraje a la derecha se hace junto a la cuneta.
         explanation: Se gira lo más cerca posible del borde derecho. Una vez en la otra calle, buscas la ubicación que te sirva.
       - variation: 2
@@ -217,7 +217,7 @@ concepts:
         alt: La trayectoria A termina en la pista derecha de la nueva calle y la B, en su pista izquierda
         answer: Por la B, que da a la pista más cercana
         wrong:
-          - text: Por la A, porque siempre se entra por la derecha
+          - text: Por la A, que da a la pista de la derecha
             note: Eso vale cuando la calle es de doble tránsito.
           - text: Por la que tenga menos vehículos
             note: La pista de llegada está fijada; después puedes cambiarte.
@@ -225,11 +225,11 @@ concepts:
       - variation: 2
         situation: true
         text: Vas por una calle ancha de doble tránsito y doblarás a la izquierda en la próxima esquina. ¿Dónde te ubicas?
-        answer: Junto a la línea central, por mi lado
+        answer: Junto a la línea central
         wrong:
-          - text: Junto al borde derecho, hasta que pasen todos
+          - text: Junto al borde derecho
             note: Desde ahí te cruzarías también ante quienes vienen detrás.
-          - text: Sobre la línea central, para no estorbar
+          - text: Sobre la línea central
             note: Invadirías el espacio de quienes vienen de frente.
         explanation: Al costado derecho del eje muestras tu intención y estorbas lo menos posible, sin ocupar el sentido contrario.
       - variation: 3

@@ -213,11 +213,11 @@ concepts:
         text: El auto A espera para virar a la izquierda y no se ven ciclistas. ¿Puedes pasarlo usando la franja de la derecha?
         picture: c6-ciclovia-pintada
         alt: Tu auto está detrás del auto A. A la derecha hay una franja con bicicletas pintadas, sin topes
-        answer: No, aunque esté vacía y no tenga topes
+        answer: No, porque esa franja es exclusiva de los ciclos
         wrong:
           - text: Sí, porque a quien vira se le pasa por la derecha
             note: Eso requiere espacio en las pistas de vehículos; la ciclovía no cuenta.
-          - text: Sí, si la piso solo con dos ruedas
+          - text: Sí, porque la pisaría solo con dos ruedas
             note: Ocupar una parte también es usar la ciclovía.
         explanation: Una ciclovía marcada con pintura es tan exclusiva como una con separadores. Te toca esperar.
       - variation: 2
@@ -249,7 +249,7 @@ concepts:
         text: Te acercas a estos paneles luminosos. ¿Qué debes hacer?
         picture: c6-pista-cerrada
         alt: Tres pistas con un panel sobre cada una. Sobre la tuya hay una equis roja; sobre las otras, flechas verdes
-        answer: Cambiarme al centro, porque mi pista no se puede usar
+        answer: Cambiarme al centro, porque mi pista está cerrada
         wrong:
           - text: Detenerme, porque mi pista espera su turno
             note: La equis no es una luz roja que se espera; indica que esa pista no se usa.
@@ -259,9 +259,9 @@ concepts:
       - variation: 2
         situation: true
         text: Esperas con luz roja junto a una pista exclusiva de buses. En el semáforo de esa pista se enciende una luz blanca. ¿Qué indica?
-        answer: Que pueden avanzar solo quienes van por esa pista
+        answer: Que avanzan solo quienes van por esa pista
         wrong:
-          - text: Que los buses deben prepararse para detenerse
+          - text: Que está por terminar el turno de los buses
             note: El blanco reemplaza al verde, no al amarillo.
           - text: Que se acerca un bus y hay que despejar el cruce
             note: No detecta buses; es la luz de paso de esa pista.

@@ -231,7 +231,7 @@ concepts:
         wrong:
           - text: Para no tener que detenerme del todo
             note: Puede que igual debas detenerte. Lo que se busca es que tu intención sea clara.
-          - text: Porque esa señal fija una máxima de 30 km/h
+          - text: Para cumplir los 30 km/h que fija esa señal
             note: El Ceda el Paso no fija ninguna velocidad.
         explanation: El otro conductor no sabe qué piensas, pero ve tu velocidad. Si llegas rápido, creerá que no vas a parar.
       - variation: 2
@@ -239,9 +239,9 @@ concepts:
         text: Tienes la preferencia en un cruce, pero una camioneta se acerca por el costado sin mostrar que vaya a frenar. ¿Qué velocidad es la adecuada?
         answer: Una que me permita cederle el paso
         wrong:
-          - text: La misma que traía, para ser predecible
+          - text: La misma que traía
             note: Si no frena, te quedas sin margen para evitar el choque.
-          - text: La misma que traía, con el pie sobre el freno
+          - text: La misma, con el pie sobre el freno
             note: Reaccionarías algo antes, pero a esa velocidad puede no alcanzarte para parar.
         explanation: En una situación riesgosa debes poder dar la preferencia aunque la norma no te lo exija.
       - variation: 3

@@ -99,11 +99,11 @@ concepts:
       - variation: 1
         situation: true
         text: De día, en un camino angosto, estás por cruzarte con un bus. ¿Dónde pones la vista?
-        answer: Lejos, a lo largo del borde derecho
+        answer: Lejos, en el borde derecho
         wrong:
-          - text: En el costado del bus, para medir el espacio
+          - text: Al lado, en el costado del bus
             note: Mirarlo fijo hace que, sin querer, dirijas el auto hacia él.
-          - text: En la línea central, justo delante
+          - text: Cerca, en la línea central
             note: Mirar cerca y al centro te arrima al eje y te oculta lo que viene.
         explanation: Las manos siguen a los ojos. Con la vista lejos y a la derecha, el auto se mantiene en su lado.
       - variation: 2
@@ -150,7 +150,7 @@ concepts:
         text: Un auto invade tu lado del camino y su propia pista queda vacía. ¿Por qué es mala idea esquivarlo por ahí?
         answer: Porque puede notar su error y volver a ella
         wrong:
-          - text: Porque desde ahí ya no vería mi cambio de luces
+          - text: Porque desde ahí ya no puede ver mi cambio de luces
             note: Las luces se ven igual; el peligro es que los dos terminen en la misma pista.
           - text: Porque lo indicado es esperarlo sin moverme
             note: Si no reacciona, hay que moverse, pero hacia la derecha.
@@ -160,9 +160,9 @@ concepts:
         text: En una recta seca, una camioneta se va pasando a tu pista, como si su conductor dormitara. Todavía está a cierta distancia. ¿Qué haces primero?
         answer: Freno con energía y le aviso con luces y bocina
         wrong:
-          - text: Suelto el acelerador, sin bocina para no asustarlo
+          - text: Suelto el acelerador sin tocar la bocina
             note: Necesitas que despierte, y perder velocidad mucho más rápido que eso.
-          - text: Le aviso con luces y bocina, a igual velocidad
+          - text: Le aviso con luces y bocina sin perder velocidad
             note: Si el aviso no resulta, habrás gastado los segundos que tenías para frenar.
         explanation: Frenar te da tiempo y el aviso puede hacerlo reaccionar. Si no basta, queda salir hacia la derecha.
   - id: c6-obstaculo-en-la-calzada

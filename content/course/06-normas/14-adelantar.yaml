@@ -121,7 +121,7 @@ concepts:
         text: Al calcular si alcanzas a adelantar, ¿qué debes suponer del vehículo que vas a pasar?
         answer: Que podría aumentar su velocidad
         wrong:
-          - text: Que mantendrá su velocidad, como debe
+          - text: Que mantendrá su velocidad
             note: Es su obligación, pero tu seguridad no puede depender de que la cumpla.
           - text: Que reducirá si me ve en apuros
             note: Puede que ni siquiera te haya visto.
@@ -147,9 +147,9 @@ concepts:
         text: Acabas de señalizar para adelantar y ves por el espejo que la camioneta de atrás ya salió a la pista izquierda. ¿Qué corresponde?
         answer: Esperar en mi pista hasta que ella termine
         wrong:
-          - text: Salir yo primero, porque ya había avisado
+          - text: Salir yo primero y hacer valer mi señal
             note: Ni tu señal ni tu posición cuentan cuando el otro ya empezó.
-          - text: Salir tras ella, guardando la distancia
+          - text: Salir tras ella guardando la distancia
             note: La camioneta te taparía la vista, y el espacio puede no alcanzar para dos.
         explanation: No puedes iniciar un adelantamiento si quien te sigue ya comenzó el suyo. Después vuelves a evaluar desde cero.
       - variation: 3
@@ -211,9 +211,9 @@ concepts:
         text: En una recta despejada, un auto empieza a adelantarte sin ningún riesgo a la vista. ¿Qué te corresponde hacer?
         answer: Cargarme a la derecha y no acelerar
         wrong:
-          - text: Salir a la berma para darle espacio
+          - text: Darle espacio saliendo a la berma
             note: Basta con ir por la derecha de tu pista. La berma no es para circular.
-          - text: Señalizar a la izquierda para darle el pase
+          - text: Darle el pase con el intermitente izquierdo
             note: Ese aviso significa que tú vas a salir, y lo obligaría a desistir.
         explanation: Quien adelanta calculó la maniobra con tu velocidad actual. Lo ayudas dándole espacio y siendo predecible.
       - variation: 2
@@ -221,9 +221,9 @@ concepts:
         text: Un auto te está adelantando y ya va medio largo por delante de ti cuando aparece un camión de frente. ¿Cómo ayudas?
         answer: Reduzco y me corro a la derecha
         wrong:
-          - text: Sigo igual, para no alterar su cálculo
+          - text: Conservo mi ritmo y mi posición
             note: Su cálculo ya falló. Con peligro, tienes que ayudar activamente.
-          - text: Acelero, para que vuelva detrás de mí
+          - text: Acelero y le dejo espacio detrás
             note: Lo dejarías más tiempo a tu lado, en la pista del camión.
         explanation: Al reducir le abres un espacio delante de ti, y puede dejar antes la pista contraria.
       - variation: 3

@@ -118,7 +118,7 @@ concepts:
         text: Subes una cuesta por un camino sin líneas ni señales, detrás de un camión. Cerca de la cima, su conductor te hace señas para que pases. ¿Puedes adelantar?
         answer: No, ahí está prohibido de todos modos
         wrong:
-          - text: Sí, porque ninguna línea continua lo prohíbe
+          - text: Sí, sin línea continua se puede adelantar
             note: Cerca de una cima la prohibición rige sin demarcación, y unas señas no la levantan.
           - text: No, salvo que él se cargue a la berma
             note: Aunque te deje más espacio, sigues sin ver quién viene al otro lado.
@@ -148,9 +148,9 @@ concepts:
         alt: Calle de dos pistas. Un bus va por la derecha, llegando a unas franjas blancas que cruzan la calzada; tú vas por la izquierda, más atrás
         answer: No, recién después de dejar atrás las franjas
         wrong:
-          - text: Sí, porque no necesito cruzar ningún eje
+          - text: Sí, mientras no cruce ningún eje
             note: En un paso de peatones la prohibición rige aunque no cruces el eje.
-          - text: Sí, con precaución, porque nadie cruza
+          - text: Sí, con precaución mientras nadie cruce
             note: No puedes saberlo, pues el bus te tapa la mitad del paso.
         explanation: En un paso de peatones sin semáforo no se pasa a otro vehículo. Puede ir lento justamente porque alguien está cruzando.
       - variation: 2

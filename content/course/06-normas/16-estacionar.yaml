@@ -123,7 +123,7 @@ concepts:
         text: En una calle de un solo sentido, sin señales de estacionamiento, el único espacio libre está al lado izquierdo. ¿Puedes usarlo?
         answer: No, haría falta una señal que lo permita
         wrong:
-          - text: Sí, porque quedo en el sentido del tránsito
+          - text: Sí, basta con quedar en el sentido del tránsito
             note: Además del sentido importa el lado, que debe ser el derecho.
           - text: No, a la izquierda nunca se permite
             note: Sí se puede donde la señalización lo autoriza.
@@ -228,7 +228,7 @@ concepts:
       - variation: 2
         situation: true
         text: En una mañana de sol pinchas un neumático en una avenida de Antofagasta. ¿Desde qué momento te exige la norma usar el chaleco?
-        answer: Desde que bajo del auto, aunque sea solo a mirar
+        answer: Desde que bajo del auto
         wrong:
           - text: Desde que empiezo a trabajar en la rueda
             note: Se exige antes, apenas desciendes del vehículo.

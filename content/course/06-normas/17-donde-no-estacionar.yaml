@@ -144,14 +144,14 @@ concepts:
         alt: Letra E dentro de un círculo rojo, cruzada por dos barras en forma de equis
         answer: No, ni aunque sean unos segundos
         wrong:
-          - text: Sí, porque eso no es estacionar
+          - text: Sí, aunque sin llegar a estacionar
             note: Es una detención, y esta señal también la prohíbe.
           - text: Sí, con las intermitentes encendidas
             note: Las intermitentes no suspenden ninguna prohibición.
         explanation: La equis prohíbe estacionar y detenerse. Tendrá que subir en otro lugar.
       - variation: 3
         text: Una señal tiene la E cruzada por una barra, y otra, por dos barras en equis. ¿Qué agrega la segunda?
-        answer: Que nadie puede subir ni bajar
+        answer: Que la prohibición incluye tomar o dejar pasajeros
         wrong:
           - text: Que la prohibición rige en ambos lados de la calle
             note: Las dos barras no se refieren a los dos costados de la calle.
@@ -210,9 +210,9 @@ concepts:
         alt: Calle de tres pistas. En la izquierda hay una excavación con conos; el espacio A está a la misma altura, junto a la cuneta derecha
         answer: Estacionar y detenerse
         wrong:
-          - text: Estacionar, pero no detenerse
+          - text: Solo estacionar
             note: Frente a unos trabajos se prohíbe también la detención.
-          - text: Nada, porque la obra está al otro lado
+          - text: Nada en particular
             note: La prohibición abarca el costado de la obra y el lado opuesto.
         explanation: La excavación ya angosta la calle. Un auto al frente la estrecharía por los dos lados a la vez.
       - variation: 2

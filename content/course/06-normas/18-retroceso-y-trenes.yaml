@@ -104,7 +104,7 @@ concepts:
         wrong:
           - text: Reduzco la velocidad y cruzo mirando a los lados
             note: Reducir no basta. Ante la vía férrea la detención es completa.
-          - text: Cruzo sin parar, para despejar pronto
+          - text: Cruzo sin parar y despejo pronto la vía
             note: Estarías confiando tu vida a que la barrera funcione.
         explanation: La señal anuncia un cruce ferroviario con barreras. Como pueden fallar, te detienes igual que si no existieran.
       - variation: 2
@@ -157,7 +157,7 @@ concepts:
         text: En un cruce ferroviario, las barreras fallan y quedan arriba mientras se acercan un tren y un auto. ¿A quién le toca evitar el choque?
         answer: A quien conduce el auto, por completo
         wrong:
-          - text: Al maquinista, porque falló su sistema
+          - text: Al maquinista del tren, por completo
             note: El maquinista no tiene cómo detener el tren a tiempo.
           - text: A los dos, en partes iguales
             note: Uno de los dos no puede frenar ni desviarse.
@@ -187,7 +187,7 @@ concepts:
         wrong:
           - text: Freno y retrocedo
             note: Parar y poner marcha atrás te deja más tiempo sobre la vía, y puede haber alguien detrás.
-          - text: Paro para ver de dónde viene
+          - text: Paro y veo de dónde viene el tren
             note: Te quedarías justo en el lugar por donde pasará el tren.
         explanation: Una vez que empezaste a cruzar, la salida más rápida es hacia adelante.
       - variation: 3

@@ -195,12 +195,12 @@ concepts:
         explanation: Es la señal reglamentaria Luces Encendidas. Obliga aunque sea de día y se vea bien.
       - variation: 3
         text: Paula maneja por Rancagua con las luces bajas encendidas, en una mañana de sol. ¿Cómo se califica lo que hace?
-        answer: Es aconsejable, aunque ahí no está obligada
+        answer: Es voluntario y aconsejable
         wrong:
-          - text: Es obligatorio, igual que en la carretera
+          - text: Es obligatorio a esa hora
             note: De día y con buena visibilidad, la obligación rige en las vías interurbanas.
-          - text: Es indebido, pues tocan las de estacionamiento
-            note: Con las de estacionamiento no se circula a ninguna hora.
+          - text: Es un uso indebido de las luces
+            note: Nada impide llevar las bajas de día, y con ellas el auto se ve mejor.
         explanation: En la ciudad nadie la obliga a esa hora, pero con las bajas encendidas los peatones y otros conductores la perciben antes.
   - id: c7-luces-segun-via
     title: Qué luces usar en cada vía

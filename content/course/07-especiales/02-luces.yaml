@@ -118,9 +118,9 @@ concepts:
       - variation: 2
         situation: true
         text: En una recta del desierto vas con luces altas y divisas, a varios kilómetros, los focos de un auto. ¿Cuándo pasas a las bajas?
-        answer: Más adelante, para seguir alumbrando el tramo
+        answer: Más adelante, cuando se acerque
         wrong:
-          - text: Ahora mismo, por precaución, pues ya lo veo
+          - text: Ahora mismo, apenas lo diviso
             note: Bajarlas muy pronto te quita visión sin beneficiar a nadie.
           - text: Cuando él me lo pida con un cambio de luces
             note: Si tiene que pedírtelo, ya lo encandilaste.
@@ -145,7 +145,7 @@ concepts:
         text: Vas con luces altas por un camino rural. El auto que te sigue señaliza y empieza a salir para adelantarte. ¿Qué haces con tus luces?
         answer: Las bajo cuando aparezca en diagonal a mi izquierda
         wrong:
-          - text: Las bajo de inmediato, para no molestarlo
+          - text: Las bajo apenas enciende su intermitente
             note: Mientras va detrás no lo molestas, y tus altas le muestran el camino.
           - text: Las bajo cuando haya vuelto a mi pista
             note: Para entonces ya lo habrías encandilado por sus espejos.
@@ -167,7 +167,7 @@ concepts:
         text: Estás adelantando de noche, con luces bajas y sin nadie de frente. ¿En qué momento pones las altas?
         answer: En plena maniobra, al dejar atrás sus espejos
         wrong:
-          - text: Al señalizar, para avisarle que voy a pasar
+          - text: Al señalizar, antes de salir de mi pista
             note: En ese momento sigues detrás y lo encandilas por los espejos.
           - text: Solo cuando esté de vuelta en la pista derecha
             note: Harías toda la maniobra sin ver las curvas u obstáculos que vienen.

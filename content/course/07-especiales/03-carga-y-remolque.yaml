@@ -93,7 +93,7 @@ concepts:
         text: Sales de vacaciones con cuatro pasajeros y mucho equipaje. ¿Cómo responde el auto, comparado con cuando va vacío?
         answer: Se ladea más al doblar y tarda más en parar
         wrong:
-          - text: Se ladea menos al doblar, pero tarda más en parar
+          - text: Se ladea menos al doblar y tarda más en parar
             note: Puede sentirse más asentado, pero el peso lo inclina más en las curvas.
           - text: Se ladea menos al doblar y para en los mismos metros
             note: El peso lo inclina más y, además, alarga la detención.
@@ -117,11 +117,11 @@ concepts:
       - variation: 2
         situation: true
         text: Te falta espacio y quieres usar la bandeja que va detrás del asiento trasero. Ninguna de estas cosas taparía la vista. ¿Cuál puede ir ahí?
-        answer: Una parka doblada, por si hace frío
+        answer: Una parka doblada
         wrong:
-          - text: El extintor, para tenerlo a mano
+          - text: Un extintor pequeño
             note: Es duro y pesado, y basta un frenazo para lanzarlo hacia adelante.
-          - text: Un botiquín metálico, para ubicarlo rápido
+          - text: Un botiquín metálico
             note: Aunque sea chico, un objeto duro se convierte en un proyectil.
         explanation: Cuando el auto frena, lo que va suelto sigue avanzando. En la bandeja, un objeto duro queda a la altura de las cabezas.
       - variation: 3
@@ -178,7 +178,7 @@ concepts:
       - variation: 1
         situation: true
         text: Arriendas un carro de arrastre con capacidad para 900 kg, pero llevarás apenas 400 kg de leña. ¿Debe tener frenos propios?
-        answer: Sí, porque puede cargar más de 750 kg
+        answer: Sí, porque su capacidad supera los 750 kg
         wrong:
           - text: No, porque llevará menos de 750 kg
             note: La exigencia depende de la capacidad del remolque, no de la carga del día.
@@ -257,7 +257,7 @@ concepts:
         wrong:
           - text: Freno con firmeza hasta detenerme
             note: Al frenar fuerte, el remolque empuja al auto y puede cruzarlo.
-          - text: Acelero un poco para estirar el conjunto
+          - text: Acelero hasta estirar el conjunto
             note: Es un consejo muy repetido, pero más velocidad alimenta el vaivén.
         explanation: El vaivén se apaga al perder velocidad sin tirones. Para eso basta levantar el pie lentamente.
       - variation: 2
@@ -266,7 +266,7 @@ concepts:
         wrong:
           - text: En dejar el freno sin usar
             note: Una frenada en pleno vaivén puede agrandarlo.
-          - text: En nada, pues así se corrige
+          - text: En nada
             note: Acertó con el pedal, pero debía soltarlo lentamente.
         explanation: La velocidad se pierde de a poco, para no darle un tirón al conjunto. Recuperada la estabilidad, se puede continuar.
       - variation: 3

@@ -139,8 +139,8 @@ concepts:
         wrong:
           - text: Sigo despacio por la berma hasta que se abra uno
             note: La berma no se usa para circular, tampoco para alargar la entrada.
-          - text: Señalizo y entro de a poco, pues ahí no se puede parar
-            note: Sí puedes parar. Señalizar no te da derecho a forzar la entrada.
+          - text: Señalizo y entro de a poco hasta que me abran uno
+            note: Señalizar no te da derecho a forzar la entrada, y en esa pista sí puedes parar.
         explanation: Lo normal es entrar sin detenerse, pero la prioridad es de los otros. Si no hay brecha, se espera en la pista de aceleración.
       - variation: 3
         situation: true
@@ -163,7 +163,7 @@ concepts:
         text: Vas a 100 km/h por una autopista de tres pistas, con máxima de 120. Acabas de sobrepasar a un camión y el camino está despejado. ¿Por cuál sigues?
         answer: Por la derecha, hasta que deba sobrepasar de nuevo
         wrong:
-          - text: Por la del centro, para evitar cambios de pista
+          - text: Por la del centro, mientras siga despejada
             note: Parece cómodo, pero si no vas sobrepasando te toca la derecha.
           - text: Por cualquiera, mientras respete la máxima
             note: Ir dentro del límite no te deja elegir pista. Las otras son para sobrepasar.
@@ -171,11 +171,11 @@ concepts:
       - variation: 2
         situation: true
         text: Recién entraste a la autopista y más adelante va un bus algo más lento que tú. ¿Qué conviene hacer primero?
-        answer: Quedarme un rato detrás de él, por la derecha
+        answer: Quedarme un rato detrás de él
         wrong:
-          - text: Señalizar y sobrepasarlo, para no frenar a los de atrás
+          - text: Señalizar y sobrepasarlo
             note: Todavía no calculas bien a qué velocidad vienen por la otra pista.
-          - text: Cambiarme a la izquierda, para dejar libre el acceso
+          - text: Cambiarme a la pista izquierda
             note: Recién incorporado te corresponde la derecha, hasta habituarte al ritmo.
         explanation: Vienes de una vía más lenta y necesitas un rato para ajustar tu percepción. El sobrepaso viene después.
       - variation: 3

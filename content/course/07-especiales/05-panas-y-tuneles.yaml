@@ -133,7 +133,7 @@ concepts:
         text: Quedas detenido en la pista izquierda de la autopista, con las luces de emergencia. Los autos pasan rápido y sin pausa. ¿Cómo esperas la ayuda?
         answer: Dentro del auto, con el cinturón abrochado
         wrong:
-          - text: Dentro del auto, sin cinturón para poder escapar
+          - text: Dentro del auto, con el cinturón desabrochado
             note: El mayor peligro es que te choquen, y para eso necesitas el cinturón.
           - text: En la berma, tras cruzar con el chaleco
             note: Con ese tránsito, cruzar las pistas es más riesgoso que quedarse.
@@ -238,11 +238,11 @@ concepts:
       - variation: 2
         situation: true
         text: Quedaste en pana en un espacio para emergencias de un túnel, al lado de un teléfono SOS. Tu celular tiene señal. ¿Cómo pides asistencia?
-        answer: Solo por el teléfono SOS que tengo cerca
+        answer: Solo por el teléfono SOS
         wrong:
-          - text: Por celular, para no salir del auto
+          - text: Por celular desde el auto
             note: El celular no le indica a la central en qué punto del túnel estás.
-          - text: Por cualquiera de los dos, pues sirven igual
+          - text: Por cualquiera de los dos
             note: Únicamente el teléfono SOS muestra desde dónde llamas.
         explanation: Cada teléfono SOS corresponde a un lugar conocido del túnel, así que la ayuda sabe de inmediato adónde ir.
       - variation: 3
@@ -286,7 +286,7 @@ concepts:
         text: Ya bajaste de tu auto, que tiene un fuego pequeño, dentro de un túnel. Tu extintor no funciona y ves otro en la pared. ¿Qué haces?
         answer: Lo uso y, si el fuego no cede, llamo por el teléfono SOS
         wrong:
-          - text: Espero, porque es para el personal del túnel
+          - text: Se lo dejo al personal del túnel y espero a que llegue
             note: Los extintores del túnel están a disposición de quien los necesite.
           - text: Lo uso y, si no cede, llamo por mi celular
             note: La ayuda se pide por el teléfono de emergencia, que indica dónde estás.

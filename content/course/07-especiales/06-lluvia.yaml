@@ -130,7 +130,7 @@ concepts:
         text: Bajo la lluvia, en un auto sin ABS, ves que el semáforo de la otra cuadra cambia a rojo. ¿Cómo frenas?
         answer: Con varias pisadas cortas, suaves y progresivas
         wrong:
-          - text: Fuerte al inicio, para secar los frenos
+          - text: Con una pisada fuerte al inicio y otra más suave
             note: Una pisada fuerte puede bloquear las ruedas. Los frenos se secan con toques livianos.
           - text: En neutro, con una presión suave
             note: El neutro no mejora el agarre y te quita la ayuda del motor para frenar.
@@ -181,7 +181,7 @@ concepts:
         text: Un temporal anegó la única calle que lleva a tu casa, y tienes que cruzarla. ¿Cómo lo haces?
         answer: En primera, lento y a ritmo constante
         wrong:
-          - text: En tercera, lento, para no patinar
+          - text: En tercera, lento y a ritmo constante
             note: La marcha alta es un consejo para la nieve. En el agua el motor podría detenerse.
           - text: En primera, deteniéndome cada pocos metros
             note: Se cruza de una vez y a ritmo parejo, sin parar dentro del agua.
@@ -193,7 +193,7 @@ concepts:
         wrong:
           - text: Me detengo y espero a que se sequen solos
             note: Detenidos tardan mucho. Lo que los seca es el roce.
-          - text: Doy un pisotón a fondo para que escurran
+          - text: Doy un pisotón a fondo al pedal
             note: Una frenada brusca sobre mojado puede hacerte patinar.
         explanation: Los frenos están mojados. Unos toques suaves y repetidos los calientan y evaporan el agua.
       - variation: 3

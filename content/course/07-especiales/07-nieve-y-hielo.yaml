@@ -108,9 +108,9 @@ concepts:
         text: Vas a subir una cuesta nevada camino a las Termas de Chillán. ¿Qué marcha eliges?
         answer: La más alta que el motor acepte
         wrong:
-          - text: Primera, para tener la máxima fuerza
+          - text: La más baja de la caja
             note: Tanta fuerza en las ruedas las hace patinar sobre la nieve.
-          - text: Varias, cambiando según la pendiente
+          - text: Varias, según la pendiente
             note: Cada cambio da un tirón que puede romper la adherencia.
         explanation: En una marcha alta las ruedas motrices reciben la fuerza con más suavidad, y es menos probable que patinen.
       - variation: 2
@@ -189,8 +189,8 @@ concepts:
         text: Mañana subes a la cordillera, donde nevará con varios grados bajo cero. ¿Cómo preparas el depósito del lavaparabrisas?
         answer: Le agrego anticongelante al líquido que lleva
         wrong:
-          - text: Lo vacío, porque nevando no debe usarse
-            note: Sí se usa, porque ayuda a derretir la nieve del vidrio.
+          - text: Lo vacío por completo antes de salir
+            note: Lo vas a necesitar, porque ayuda a derretir la nieve del vidrio.
           - text: Lo lleno con agua destilada y tibia
             note: El agua se enfría y se congela igual, aunque sea destilada.
         explanation: Bajo cero, el agua sola se congela al tocar el parabrisas y forma una capa de hielo que te deja sin ver.
@@ -269,7 +269,7 @@ concepts:
       - variation: 3
         situation: true
         text: La ruta amaneció con hielo. Tu acompañante dice que basta contar con el triple de la distancia de frenado normal. ¿Tiene razón?
-        answer: No, puede necesitarse bastante más
+        answer: No, hay que prever bastante más
         wrong:
           - text: No, alcanza con el doble, como con lluvia
             note: El doble es el mínimo con lluvia. Sobre hielo puede ser diez veces.

@@ -101,7 +101,7 @@ concepts:
         text: Hay niebla, pero no ha llovido en días. Al elegir tu velocidad, ¿debes contar con menos agarre que de costumbre?
         answer: Sí, igual que cuando empieza a llover
         wrong:
-          - text: Sí, pero solo con temperatura bajo cero
+          - text: Sí, aunque solo con temperatura bajo cero
             note: No hace falta que hiele. La humedad basta para que el pavimento resbale.
           - text: No, lo que se pierde es visibilidad
             note: La niebla también moja la calzada, aunque no caiga una gota de lluvia.
@@ -147,7 +147,7 @@ concepts:
         text: Con niebla, vas detrás de un camión lento y sus luces traseras empiezan a perderse de vista. ¿Qué haces?
         answer: Lo dejo alejarse y sigo con las bajas
         wrong:
-          - text: Me acerco con cuidado, para no perder la guía
+          - text: Me acerco con cuidado y lo uso de guía
             note: Acercarte te deja sin espacio si el camión frena.
           - text: Pongo las altas y conservo la distancia
             note: Las altas se reflejan en la niebla y verías todavía menos.
@@ -179,7 +179,7 @@ concepts:
         wrong:
           - text: Lo sujeto firme y lo cargo hacia la derecha
             note: Sumarías tu giro al empuje del viento y saldrías del camino.
-          - text: Lo llevo suelto, para no pelear con el auto
+          - text: Lo llevo suelto y dejo que se acomode al viento
             note: Sin una corrección firme, el viento va corriendo el auto.
         explanation: El viento te empuja hacia la derecha. Para seguir derecho se gira contra él, hacia el lado desde donde sopla.
       - variation: 3

@@ -127,7 +127,7 @@ concepts:
         wrong:
           - text: Lo vas ajustando cuando te detengas en cada luz roja
             note: En una luz roja sigues conduciendo, y no debes manipular el teléfono.
-          - text: Lo silencias para no distraerte y sigues el mapa
+          - text: Lo silencias y te guías por el mapa de la pantalla
             note: Es la pantalla la que te saca la vista del camino, no el audio.
         explanation: Con la ruta lista de antemano ahorras kilómetros, y con el audio la sigues sin tocar ni mirar el teléfono.
   - id: c8-peso-y-techo
@@ -140,11 +140,11 @@ concepts:
         text: Estos autos son iguales y viajan juntos por la carretera, a 100 km/h. ¿Cuál gasta más combustible?
         picture: c8-dos-cargas
         alt: El auto A lleva 30 kg dentro de la maleta. El auto B lleva un bulto grande de 20 kg sobre el techo
-        answer: El auto B, aunque su carga pesa menos
+        answer: El auto B
         wrong:
-          - text: El auto A, porque su carga pesa más
-            note: Diez kilos influyen muy poco frente a un bulto que frena el aire.
-          - text: Ninguno, porque el peso es parecido
+          - text: El auto A
+            note: Su carga pesa diez kilos más, pero eso influye muy poco frente a un bulto que frena el aire.
+          - text: Los dos por igual
             note: El peso se parece, pero el bulto del techo además frena el aire.
         explanation: A velocidad de carretera, un bulto en el techo puede subir el consumo más de un 20%, aunque sea liviano.
       - variation: 2
@@ -160,7 +160,7 @@ concepts:
       - variation: 3
         situation: true
         text: Volviste de vacaciones y quedó una pesada caja de camping en la maleta, bien amarrada. ¿Cuándo influye en tu consumo de combustible?
-        answer: En cada trayecto, aunque sea plano
+        answer: En todos los trayectos
         wrong:
           - text: Solo en las subidas pronunciadas
             note: En plano también hace falta más fuerza para mover un auto más pesado.

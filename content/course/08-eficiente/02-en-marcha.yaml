@@ -87,7 +87,7 @@ concepts:
         text: Te dan luz verde en una avenida despejada y quieres llegar a 50 km/h gastando lo menos posible. ¿Cómo aceleras?
         answer: Con suavidad, subiendo pronto de marcha
         wrong:
-          - text: A fondo, para llegar antes a la marcha alta
+          - text: A fondo, hasta llegar a la marcha alta
             note: Aunque sea breve, el pedal a fondo consume mucho más.
           - text: Con suavidad, sin pasar de segunda
             note: El pie va bien, pero en una marcha baja el motor gira más rápido y gasta más.
@@ -133,9 +133,9 @@ concepts:
         text: Tu hermano recorre toda la costanera en segunda, a 45 km/h, «para que el motor vaya liviano y gaste poco». ¿Qué le aconsejas?
         answer: Pasar a tercera o a cuarta, a la misma velocidad
         wrong:
-          - text: Seguir así, y dejar los cambios altos para la carretera
+          - text: Seguir así, y usar los cambios altos en carretera
             note: Las marchas altas también ahorran en la ciudad, cuando la velocidad lo permite.
-          - text: Seguir en segunda, pero con el pie más parejo
+          - text: Seguir en segunda, con el pie más parejo
             note: Por parejo que vaya, en segunda el motor gira más rápido de lo necesario.
         explanation: Las marchas bajas son las que más consumen. En tercera o cuarta iría igual de rápido con el motor más descansado.
   - id: c8-velocidad
@@ -166,11 +166,11 @@ concepts:
       - variation: 3
         situation: true
         text: Piensas en el gasto y en el tiempo de tres viajes por autopista. ¿En cuál podría justificarse ir a la máxima permitida?
-        answer: En uno de 500 km, por el tiempo que se acumula
+        answer: En uno de 500 km
         wrong:
-          - text: En uno de 30 km, porque el gasto dura poco
+          - text: En uno de 30 km
             note: Rindes igual de mal y ganas apenas un par de minutos.
-          - text: En uno de 80 km, porque el motor ya va caliente
+          - text: En uno de 80 km
             note: Bajo los 100 km la ganancia de tiempo sigue siendo muy pequeña.
         explanation: El mayor consumo se paga en cualquier viaje, pero el tiempo ganado recién se nota en las distancias grandes.
   - id: c8-distancia
@@ -193,7 +193,7 @@ concepts:
         text: En Américo Vespucio, el auto que sigues acelera y frena a cada rato. ¿Cómo gastas menos?
         answer: Te quedas más atrás y regulas soltando el acelerador
         wrong:
-          - text: Copias su ritmo para conservar siempre el mismo espacio
+          - text: Copias su ritmo y conservas siempre el mismo espacio
             note: Así repites cada una de sus frenadas y aceleraciones.
           - text: Pones neutro cada vez que él empieza a frenar
             note: En neutro el motor sigue consumiendo y deja de retener el auto.
@@ -205,7 +205,7 @@ concepts:
         wrong:
           - text: Una del doble, sean cuales sean las condiciones
             note: No hay un múltiplo fijo; cuentan la velocidad, el tránsito, el peso y la capacidad de frenado.
-          - text: Una algo menor, para que te corte el viento
+          - text: Una algo menor, al abrigo del viento
             note: Tan cerca arriesgas un choque y repites cada una de sus frenadas.
         explanation: La distancia de seguridad es el mínimo. Con el auto cargado o mucho tránsito, más espacio te da seguridad y ahorro a la vez.
   - id: c8-frenado-anticipado
@@ -263,9 +263,9 @@ concepts:
         text: En la Carretera Austral, un banderero te avisa que la espera será de unos tres minutos. ¿Qué es lo más económico?
         answer: Apagar el motor mientras estés detenido
         wrong:
-          - text: Dejarlo en neutro, porque partir de nuevo gasta más
+          - text: Dejarlo andando en neutro
             note: Una partida gasta menos que tres minutos de motor encendido.
-          - text: Dejarlo en primera, con el embrague pisado
+          - text: Dejarlo en primera con el embrague pisado
             note: Con el auto detenido, el motor consume igual aunque haya un cambio puesto.
         explanation: Tres minutos superan de sobra el minuto a partir del cual conviene apagar.
       - variation: 3
@@ -287,11 +287,11 @@ concepts:
       - variation: 1
         situation: true
         text: Adelantas a un camión en quinta, muy por debajo de la máxima. Ya vas junto a su cabina, pero al auto le falta fuerza y la maniobra se alarga. ¿Qué haces?
-        answer: Bajas un cambio y aceleras con fuerza, aunque gastes más
+        answer: Bajas un cambio y aceleras con fuerza
         wrong:
           - text: Sigues en quinta y aceleras de forma gradual
             note: Es lo que ahorra, pero te deja más tiempo en la pista contraria.
-          - text: Conservas el ritmo para no forzar el motor
+          - text: Sigues en quinta y conservas el ritmo
             note: Cuidar el motor no justifica alargar un adelantamiento.
         explanation: En un adelantamiento o una emergencia puedes dejar de lado los consejos de ahorro. Lo urgente es volver a tu pista.
       - variation: 2

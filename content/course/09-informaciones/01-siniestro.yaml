@@ -89,7 +89,7 @@ concepts:
         text: Un ciclista cruza con rojo, choca contra tu auto y se lesiona. Te detienes, llamas al SAMU y, cuando se lo llevan, sigues tu camino. ¿Cumpliste con la ley?
         answer: No, te faltó dar cuenta a la autoridad policial
         wrong:
-          - text: Sí, porque solo el culpable debe dar aviso
+          - text: Sí, dar aviso le toca solo al culpable
             note: Los deberes son de toda persona que participa, con culpa o sin ella.
           - text: No, te faltó acompañarlo al hospital
             note: La ley pide la ayuda que sea posible, y eso ya lo hiciste.
@@ -238,7 +238,7 @@ concepts:
         wrong:
           - text: Te acercas con cuidado a ver si hay un derrame
             note: Acercarte te expone a los vapores y a una explosión.
-          - text: Le apagas el motor, para prevenir un incendio
+          - text: Vas hasta la cabina y le apagas el motor
             note: Eso se hace en un choque común; con carga peligrosa debes mantener la distancia.
         explanation: El rombo avisa que la carga es peligrosa, en este caso inflamable. Si informas el material, los equipos llegan preparados para él.
       - variation: 3

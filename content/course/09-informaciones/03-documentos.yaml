@@ -153,7 +153,7 @@ concepts:
         text: Instalas un portabicicletas que tapa parte de la patente trasera. La delantera se lee bien. ¿Cometes una infracción al circular así?
         answer: Sí, una gravísima, como si no la llevaras
         wrong:
-          - text: Sí, una leve, porque la placa sigue puesta
+          - text: Sí, una leve, aunque la placa siga puesta
             note: Una placa tapada se sanciona igual que una ausente.
           - text: No, si está grabada en los vidrios
             note: El grabado es una exigencia adicional y no sustituye a la placa.
@@ -212,7 +212,7 @@ concepts:
       - variation: 2
         situation: true
         text: Un peatón cruza con luz roja, no alcanzas a frenar y queda lesionado. ¿Lo cubre el SOAP de tu auto?
-        answer: Sí, como a cualquier tercero afectado
+        answer: Sí, porque es un tercero afectado
         wrong:
           - text: No, porque no viajaba en tu vehículo
             note: El seguro cubre también a quienes van fuera del vehículo.

@@ -114,7 +114,7 @@ concepts:
         wrong:
           - text: Puedes repetir el práctico después de 30 días hábiles
             note: Esa es la espera tras una denegación; para entonces tu plazo habría vencido.
-          - text: Debes iniciar otro proceso, pues usaste dos intentos
+          - text: Debes iniciar otro proceso desde el principio
             note: Las dos oportunidades se cuentan por separado para cada examen.
         explanation: Cada examen se puede repetir una vez dentro del mismo proceso, con un plazo máximo que corre desde la reprobación.
       - variation: 2
@@ -182,7 +182,7 @@ concepts:
         text: Tu licencia te permite conducir hasta las 20:00. Están por dar las ocho, aún hay luz y te queda un cuarto de hora de viaje. ¿Qué opción tienes?
         answer: Pasarle el volante a otra persona con licencia
         wrong:
-          - text: Terminar el viaje, porque lo empezaste a tiempo
+          - text: Terminar el viaje que empezaste a tiempo
             note: La restricción rige mientras conduces, no solo al partir.
           - text: Seguir, si te acompaña alguien con 5 años de licencia
             note: Ese acompañante es una exigencia para los 17 años, y no levanta una restricción.
@@ -238,6 +238,6 @@ concepts:
         wrong:
           - text: Sí, porque quien conduce no ha bebido
             note: Hasta los 18, también importa el estado de quien la acompaña.
-          - text: No, porque a los 17 no se maneja de noche
+          - text: No, porque a los 17 no puede manejar de noche
             note: La licencia a los 17 no trae un límite de horario.
         explanation: El acompañante debe estar en condiciones de tomar el volante en cualquier momento, y con alcohol no lo está.

@@ -132,9 +132,9 @@ concepts:
         text: Llevas cinco minutos sin avanzar en un taco de Américo Vespucio. Pones neutro y freno de mano, y escribes en el celular que llegarás tarde. ¿Cómo lo trata la ley?
         answer: Lo sanciona igual que en marcha
         wrong:
-          - text: Lo sanciona, pero como una falta menor
+          - text: Lo sanciona como una falta menor
             note: La infracción es gravísima, avance o no el auto.
-          - text: Lo permite, mientras la fila no se mueva
+          - text: Lo permite mientras la fila no se mueva
             note: Sigues en la circulación, así que para la ley sigues conduciendo.
         explanation: La prohibición vale también en un taco, una luz roja o un PARE. Para escribir tienes que salir del tránsito y parar en un lugar seguro.
       - variation: 2
@@ -359,13 +359,13 @@ concepts:
       - variation: 2
         situation: true
         text: En octubre te sancionaron por ir sin cinturón y en marzo siguiente, por no ceder el paso a un peatón. Pagaste las dos multas. ¿Qué pasa con tu licencia?
-        answer: Se suspende, por sumar dos faltas graves
+        answer: Se suspende, porque sumas dos faltas graves
         wrong:
           - text: Se suspende, porque la segunda es gravísima
             note: Negarle el paso a un peatón es grave, y por sí solo no la suspende.
           - text: Se mantiene, porque fueron en años distintos
             note: Se cuentan 12 meses corridos, no el año calendario.
-          - text: Se mantiene, hasta una tercera falta
+          - text: Se mantiene, porque hace falta una tercera
             note: Bastan dos infracciones graves para la suspensión.
         explanation: Las infracciones quedan anotadas aunque pagues. Dos graves o gravísimas dentro de 12 meses suspenden la licencia por acumulación.
       - variation: 3

@@ -118,11 +118,11 @@ concepts:
       - variation: 2
         situation: true
         text: Un amigo dice que en autopista contamina lo mismo a 120 que a 100 km/h, siempre que mantenga un ritmo parejo. En un mismo trayecto, ¿qué ocurre a 120?
-        answer: Emite más, por el mayor consumo
+        answer: Emite más, porque consume más
         wrong:
           - text: Emite menos, porque llega antes
             note: El ahorro de tiempo no compensa el mayor consumo por kilómetro.
-          - text: Emite igual, si va en el mismo cambio
+          - text: Emite igual, porque va en el mismo cambio
             note: En el mismo cambio, el motor trabaja más para sostener una velocidad mayor.
         explanation: Las velocidades altas aumentan por sí mismas el consumo de combustible y los gases emitidos.
       - variation: 3
