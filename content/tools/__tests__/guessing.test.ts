@@ -31,6 +31,10 @@ test.each([
   ['echoes the stem', 'Miras los neumáticos', 'Haces señas', 'Frenas'],
   ['starts with No', 'No, nunca', 'Sí, de día', 'Normalmente'],
   ['the only Sí or No', 'Sí, de día', 'No, nunca', 'No, salvo de noche'],
+  ['with aunque/puede', 'Sigues, aunque llueva', 'Sigues de día', 'Esperas'],
+  ['with aunque/puede', 'Podría patinar', 'Frena antes', 'Gasta más'],
+  ['without para/porque/pero', 'Sigues', 'Frenas para mirar', 'Sigues, pero lento'],
+  ['without para/porque/pero', 'Sigues', 'Frenas porque llueve', 'Esperas, ya que llueve'],
 ])('"%s" picks "%s" over "%s" and "%s"', (name, ...options) => {
   expect(scoreOf(name, [question(options, 0)])).toMatchObject({ played: 1, score: 100 });
 });

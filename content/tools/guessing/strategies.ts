@@ -30,6 +30,12 @@ const cautionWaived = counter(
 
 const absolutes = counter('siempre, nunca, jamas, solo, solamente, unicamente, exclusivamente');
 
+const countHedges = counter(String.raw`aunque, (aun|incluso) (cuando|si), a pesar del?, pese al?,
+  pued[aeo]\w*, podr(a[ns]?|e|emos|ia\w*)`);
+
+const countJustifications = counter(`para, a fin de, con el fin de, porque, pues,
+  (ya|puesto|dado) que, debido al?, pero, sin embargo`);
+
 const FILLER = new Set(
   `ante antes cada como cual cuale cuand cuant debe deben debes desde donde entre esta estan estas
   este esto estos hacer haces hacia hasta otra otro para pero porqu puede sobre tiene`.split(/\s+/),
@@ -86,4 +92,9 @@ export const STRATEGIES: Strategy[] = [
   { name: 'echoes the stem', rate: echoes },
   { name: 'starts with No', rate: byOption((option) => Number(getYesNoPrefix(option) === 'No')) },
   { name: 'the only Sí or No', rate: rateUniquePrefix },
+  { name: 'with aunque/puede', rate: byOption((option) => Number(countHedges(option) > 0)) },
+  {
+    name: 'without para/porque/pero',
+    rate: byOption((option) => Number(countJustifications(option) === 0)),
+  },
 ];
