@@ -13,7 +13,7 @@ import {
 } from '../../components/ui';
 import { useLearner } from '../../stores/study';
 import { formatDay } from '../../text/formats';
-import { SCORING_RULE } from './RouteBriefing';
+import { SCORING_RULE } from './scoring-rule';
 
 export function PracticalExamIntro({ onStart }: { onStart: () => void }) {
   const navigation = useNavigation();

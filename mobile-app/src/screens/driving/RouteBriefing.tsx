@@ -1,10 +1,9 @@
-import { MAX_ROUTE_SCORE, PENALTIES, ROUTE_PASS_SCORE, type Route } from '@pista-b/core/driving';
+import type { Route } from '@pista-b/core/driving';
 import { ListCard, ListRow, Section, Text } from '../../components/ui';
 import { HAS_KEYBOARD } from '../../hooks/useDrivingKeys';
 import { CONTROL_LABELS } from './player/control-labels';
 import { RouteOverview } from './RouteOverview';
-
-export const SCORING_RULE = `Cada ruta parte con ${MAX_ROUTE_SCORE} puntos. Una falta menor resta ${PENALTIES.minor} y una seria, ${PENALTIES.serious}. Se aprueba con ${ROUTE_PASS_SCORE} o más y ninguna falta seria.`;
+import { SCORING_RULE } from './scoring-rule';
 
 export const RouteBriefing = ({ route }: { route: Route }) => (
   <>

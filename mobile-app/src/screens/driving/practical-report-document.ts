@@ -3,7 +3,7 @@ import { ROUTE_COUNT } from '@pista-b/core/progress';
 import type { RouteRun } from '@pista-b/core/records';
 import { html, printedPage } from '../../components/documents/printed-page';
 import { formatDay, formatMinutes } from '../../text/formats';
-import { SCORING_RULE } from './RouteBriefing';
+import { SCORING_RULE } from './scoring-rule';
 
 const TITLE = 'Informe de examen práctico';
 

@@ -4,8 +4,8 @@ import Svg, { Circle, Ellipse, Rect } from 'react-native-svg';
 import { LAMP_COLORS, SCENE_COLORS, TRAFFIC_COLORS } from './palette';
 import { createRange } from './shapes';
 
-/** Room around a body for its outline and lamps, in metres. */
-export const SPRITE_PADDING = 1;
+/** Room around a body for its lamps or halo, in metres. */
+export const SPRITE_PADDING = 1.3;
 const OUTLINE = { stroke: SCENE_COLORS.white, strokeWidth: 0.14 };
 const CARRIAGE_LENGTH = 16;
 
@@ -77,27 +77,29 @@ const TrainBody = ({ length, width, color }: BodyProps) =>
     />
   ));
 
-/** People are drawn larger than life, to be seen on a small screen. */
-const PersonBody = ({ width, color }: BodyProps) => (
+/** People are drawn larger than life and on a halo, to be seen on a small screen. */
+const Halo = () => <Circle r={1.5} fill={LAMP_COLORS.amber} opacity={0.55} />;
+
+const Torso = ({ width, color }: BodyProps) => (
   <>
-    <Ellipse rx={width} ry={width * 0.6} fill={color} {...OUTLINE} />
-    <Circle cy={-0.1} r={width * 0.48} fill={SCENE_COLORS.hair} />
+    <Ellipse rx={width * 1.2} ry={width * 0.75} fill={color} {...OUTLINE} />
+    <Circle cy={-0.1} r={width * 0.55} fill={SCENE_COLORS.hair} />
+  </>
+);
+
+const PersonBody = (body: BodyProps) => (
+  <>
+    <Halo />
+    <Torso {...body} />
   </>
 );
 
 const CyclistBody = (body: BodyProps) => (
   <>
-    <Rect
-      x={-0.14}
-      y={-1.5}
-      width={0.28}
-      height={3}
-      rx={0.14}
-      fill={SCENE_COLORS.ink}
-      {...OUTLINE}
-    />
-    <Rect x={-0.55} y={-0.85} width={1.1} height={0.2} rx={0.1} fill={SCENE_COLORS.white} />
-    <PersonBody {...body} />
+    <Halo />
+    <Rect x={-0.17} y={-1.7} width={0.34} height={3.4} rx={0.17} fill={SCENE_COLORS.ink} />
+    <Rect x={-0.65} y={-1} width={1.3} height={0.24} rx={0.12} fill={SCENE_COLORS.ink} />
+    <Torso {...body} />
   </>
 );
 

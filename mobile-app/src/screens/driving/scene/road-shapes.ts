@@ -1,9 +1,10 @@
-import { getEdges, getPathPose, locateSegments } from '@pista-b/core/driving';
-import type { Interval, Lane, Road, RoadSegment, RouteMap } from '@pista-b/core/driving';
+import { getEdges, getPathPose, locateSegments, movePose } from '@pista-b/core/driving';
+import type { Interval, Lane, Pose, Road, RoadSegment, RouteMap } from '@pista-b/core/driving';
 import { createRange, createRectangle, createStrip, type Shape } from './shapes';
 
 const LINE_WIDTH = 0.22;
 const DASH = { length: 3, period: 7 };
+const ARROW_SPACING = 96;
 const KERB_WIDTH = 0.3;
 const BORDERS = {
   urban: { layer: 'pavement', width: 3 },
@@ -67,6 +68,32 @@ function createLaneLines(
   });
 }
 
+const createArrow = (tip: Pose): Shape[] => [
+  { layer: 'whitePaint', points: [tip, movePose(tip, -1.5, 0.55), movePose(tip, -1.5, -0.55)] },
+  createRectangle('whitePaint', movePose(tip, -2.6), 2.4, 0.3),
+];
+
+/** Arrows tell a one-way street from a two-way one. */
+function createLaneArrows(
+  road: Road,
+  { from, to }: Interval,
+  { lanes, laneLine }: RoadSegment,
+): Shape[] {
+  if (laneLine !== 'dashed') return [];
+  const trafficLanes = lanes.filter((lane) => !isRoadside(lane));
+  return createRange({ from: from + ARROW_SPACING / 2, to }, ARROW_SPACING).flatMap((distance) =>
+    trafficLanes.flatMap(({ kind, offset }) => {
+      const centre = movePose(
+        getPathPose(road, distance, offset),
+        0,
+        0,
+        kind === 'oncoming' ? Math.PI : 0,
+      );
+      return createArrow(movePose(centre, 2));
+    }),
+  );
+}
+
 export const createRoadShapes = (road: Road, environment: RouteMap['environment']): Shape[] =>
   locateSegments(road).flatMap(({ segment, ...interval }) => {
     const track = segment.lanes.find(({ kind }) => kind === 'railway');
@@ -74,5 +101,6 @@ export const createRoadShapes = (road: Road, environment: RouteMap['environment'
     return [
       ...createSurface(road, interval, segment.lanes, environment),
       ...createLaneLines(road, interval, segment),
+      ...createLaneArrows(road, interval, segment),
     ];
   });

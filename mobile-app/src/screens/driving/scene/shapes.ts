@@ -16,7 +16,10 @@ export interface Shape {
 
 /** Values from `from` up to, but not including, `to`. */
 export const createRange = ({ from, to }: Interval, step: number) =>
-  Array.from({ length: Math.ceil((to - from) / step) }, (_, index) => from + index * step);
+  Array.from(
+    { length: Math.max(0, Math.ceil((to - from) / step)) },
+    (_, index) => from + index * step,
+  );
 
 export const createRectangle = (
   layer: Layer,
