@@ -77,7 +77,7 @@ concepts:
     questions:
       - variation: 1
         text: En Chile se habla de «siniestros» de tránsito en vez de «accidentes». ¿Qué se quiere destacar con esa palabra?
-        answer: Que son previsibles y evitables
+        answer: Que la mayoría es previsible y evitable
         wrong:
           - text: Que alguien los causa con intención
             note: Casi nadie quiere chocar; es un siniestro porque tuvo causas que se podían anticipar.
