@@ -153,7 +153,7 @@ concepts:
         text: ¿Por dónde circula el líquido refrigerante mientras el auto anda?
         answer: Por el bloque del motor y el radiador
         wrong:
-          - text: Por el radiador y por fuera del motor
+          - text: Por el radiador, sin entrar al motor
             note: El calor se recoge dentro del motor, en unos canales de su bloque.
           - text: Por las piezas móviles junto con el aceite
             note: El aceite va por otro circuito, el de lubricación, y no se mezcla con el refrigerante.

@@ -202,7 +202,7 @@ concepts:
       - variation: 1
         situation: true
         text: Acabas de abrocharte el cinturón y oíste el clic. ¿Qué haces a continuación?
-        answer: Lo ciño con un tirón hacia arriba
+        answer: Lo ciño con un leve tirón hacia arriba
         wrong:
           - text: Lo aflojo hasta que quepa un puño
             note: Esa holgura es distancia que tu cuerpo recorrerá sin freno.
