@@ -73,7 +73,7 @@ concepts:
       - variation: 1
         situation: true
         text: Tras una cerveza marcas 0,2 g/l en un alcotest personal. ¿Qué indica ese resultado sobre tu capacidad para conducir?
-        answer: Que ya está alterada sin llegar al rango sancionado
+        answer: Que ya está alterada sin que llegues al rango sancionado
         wrong:
           - text: Que sigue intacta mientras no pases de 0,3 g/l
             note: Sobre 0,3 g/l empiezan las sanciones; los efectos aparecen desde 0,1 g/l.

@@ -195,7 +195,7 @@ concepts:
     questions:
       - variation: 1
         situation: true
-        text: Con sueño, te tomas una bebida energética en un servicentro y sigues viaje. ¿Qué puede pasar cuando se acabe su efecto?
+        text: Con sueño, te tomas una bebida energética en un servicentro y sigues viaje. ¿Qué debes prever para cuando se acabe su efecto?
         answer: Que el sueño vuelva de golpe
         wrong:
           - text: Que el sueño vuelva de a poco
