@@ -129,7 +129,7 @@ concepts:
       - variation: 2
         situation: true
         text: Una joven con audífonos camina por el borde de la vereda, mirando el celular. Vas a pasar junto a ella. ¿Cómo te anticipas?
-        answer: Reduces como si fuera a cruzar
+        answer: Reduces la velocidad como si fuera a cruzar
         wrong:
           - text: Le das un toque suave de bocina
             note: Con audífonos puede no oírte, y tú llegarías igual de rápido.

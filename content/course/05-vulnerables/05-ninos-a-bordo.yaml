@@ -234,7 +234,7 @@ concepts:
       - variation: 2
         situation: true
         text: Tu hijo cumplió 2 años y pesa 13 kg. Su silla admite ir mirando hacia atrás hasta los 18 kg, y le sobra altura. ¿Qué conviene hacer?
-        answer: Dejarla como está hasta que alcance el límite
+        answer: Dejarla hacia atrás hasta que alcance el límite
         wrong:
           - text: Girarla hacia adelante desde ahora
             note: Los 2 años son un mínimo, no la fecha para girarla.
