@@ -358,7 +358,7 @@ concepts:
         answer: Bajar la velocidad y cruzar con atención
         wrong:
           - text: Detenerme y esperar la luz roja
-            note: Eso anuncia la amarilla fija; la intermitente advierte un peligro.
+            note: La que anuncia la roja es la amarilla fija; la intermitente advierte un peligro.
           - text: Detenerme por completo, mirar y luego cruzar
             note: Esta luz no obliga a detenerse, sino a acercarse despacio.
         explanation: La amarilla intermitente no reparte turnos. Avisa que el cruce es peligroso, para que llegues lento y puedas reaccionar.

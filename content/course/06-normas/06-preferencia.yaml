@@ -332,7 +332,7 @@ concepts:
         answer: A, y todos los que vengan por ella
         wrong:
           - text: Yo, desde que señalizo el cambio
-            note: Ni la posición ni el intermitente te dan derecho a entrar.
+            note: El intermitente no te da derecho a entrar.
           - text: Un auto de cada pista, por turnos
             note: Alternarse es una cortesía, no una obligación.
         explanation: Un obstáculo en tu pista no te da prioridad en la otra. Esperas hasta tener un espacio seguro.
@@ -342,7 +342,7 @@ concepts:
         answer: Yo, por breve que haya sido la detención
         wrong:
           - text: Él, desde que enciendo el intermitente
-            note: Ni la posición ni el intermitente te dan el paso.
+            note: El intermitente avisa, pero no te da el paso.
           - text: Yo, pero solo si llegué a apagar el motor
             note: Basta una detención, con el motor andando, para perder la preferencia.
         explanation: Al ponerte en marcha vuelves a entrar al tránsito, y quienes ya circulan pasan primero.

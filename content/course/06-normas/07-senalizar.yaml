@@ -205,7 +205,7 @@ concepts:
         wrong:
           - text: Para que doble a la izquierda
             note: Ese viraje se avisa con el brazo horizontal.
-          - text: Para pasarlo por la izquierda
+          - text: Para pasarlo, como me lo indica
             note: Ninguna señal de brazo invita a adelantar.
         explanation: El brazo hacia abajo cumple el papel de las luces de freno.
       - variation: 3

@@ -255,7 +255,7 @@ concepts:
           - text: La separación, solo si veo a alguien adentro
             note: Desde atrás cuesta ver a los ocupantes, y también puede salir un peatón.
           - text: Nada, aunque pase a 30 cm de los autos
-            note: Esa medida es la separación máxima de la cuneta al estacionar.
+            note: Hace falta el ancho de una puerta; 30 cm es la separación máxima de la cuneta al estacionar.
         explanation: Una puerta abierta ocupa mucho más que 30 centímetros, y no avisa.
       - variation: 3
         situation: true
@@ -278,7 +278,7 @@ concepts:
         text: Vas a la velocidad máxima por la pista izquierda de una autopista, y la derecha está despejada. ¿Qué es lo recomendable?
         answer: Pasarme a la derecha y dejar libre la otra
         wrong:
-          - text: Seguir ahí mientras vaya a la máxima
+          - text: Seguir ahí hasta acercarme a mi salida
             note: Ir a la máxima no justifica ocupar la pista de sobrepaso.
           - text: Seguir ahí y dejar la otra a los más lentos
             note: La pista derecha es para todos, también para quien va al límite.
@@ -286,11 +286,11 @@ concepts:
       - variation: 2
         situation: true
         text: En una calle urbana de un solo sentido y dos pistas, Sofía recorre varias cuadras por la izquierda sin sobrepasar a nadie. ¿Puede hacerlo?
-        answer: Sí, en esa calle sirve cualquiera
+        answer: Sí, en esa calle sirve cualquier pista
         wrong:
           - text: Sí, siempre que vaya a virar a la izquierda
             note: No necesita un motivo; también puede seguir derecho por ahí.
-          - text: No, podría si hubiera tres pistas
+          - text: No, harían falta tres pistas
             note: Que la calle urbana sea de un solo sentido ya es suficiente.
         explanation: En la ciudad, una calzada de un solo sentido es uno de los casos en que se permite circular por la izquierda.
       - variation: 3
@@ -327,7 +327,7 @@ concepts:
         wrong:
           - text: Señalizo y cruzo ambas pistas en esos 30 metros
             note: Los 30 metros son para señalizar; no permiten cruzar dos pistas de una vez.
-          - text: Me detengo a esperar que ambas queden libres
+          - text: Me detengo a esperar que ambas pistas queden libres
             note: Bloquearías tu pista, y cruzarlas de corrido seguiría prohibido.
         explanation: En 30 metros no caben dos cambios de pista bien hechos. Lo correcto es dar una vuelta algo más larga.
       - variation: 3
