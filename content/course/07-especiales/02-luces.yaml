@@ -118,7 +118,7 @@ concepts:
       - variation: 2
         situation: true
         text: En una recta del desierto vas con luces altas y divisas, a varios kilómetros, los focos de un auto. ¿Cuándo pasas a las bajas?
-        answer: Más adelante, cuando se acerque
+        answer: Más adelante, antes de encandilarlo
         wrong:
           - text: Ahora mismo, apenas lo diviso
             note: Bajarlas muy pronto te quita visión sin beneficiar a nadie.
@@ -164,7 +164,7 @@ concepts:
         explanation: Por detrás se encandila a través de los retrovisores, y los de buses y camiones son de mayor tamaño.
       - variation: 3
         situation: true
-        text: Estás adelantando de noche, con luces bajas y sin nadie de frente. ¿En qué momento pones las altas?
+        text: De noche estás adelantando a un auto, con luces bajas y sin nadie de frente. ¿En qué momento pones las altas?
         answer: En plena maniobra, al dejar atrás sus espejos
         wrong:
           - text: Al señalizar, antes de salir de mi pista

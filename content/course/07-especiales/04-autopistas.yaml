@@ -140,7 +140,7 @@ concepts:
           - text: Sigo despacio por la berma hasta que se abra uno
             note: La berma no se usa para circular, tampoco para alargar la entrada.
           - text: Señalizo y entro de a poco hasta que me abran uno
-            note: Señalizar no te da derecho a forzar la entrada, y en esa pista sí puedes parar.
+            note: Señalizar no te da derecho a forzar la entrada, y en esa pista puedes parar a esperar.
         explanation: Lo normal es entrar sin detenerse, pero la prioridad es de los otros. Si no hay brecha, se espera en la pista de aceleración.
       - variation: 3
         situation: true

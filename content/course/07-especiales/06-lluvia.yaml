@@ -131,7 +131,7 @@ concepts:
         answer: Con varias pisadas cortas, suaves y progresivas
         wrong:
           - text: Con una pisada fuerte al inicio y otra más suave
-            note: Una pisada fuerte puede bloquear las ruedas. Los frenos se secan con toques livianos.
+            note: Sobre mojado, una pisada fuerte puede bloquear las ruedas.
           - text: En neutro, con una presión suave
             note: El neutro no mejora el agarre y te quita la ayuda del motor para frenar.
         explanation: Con poca adherencia hay que pedirles poco a los neumáticos cada vez. Frenar de a poco evita el bloqueo.
@@ -191,7 +191,7 @@ concepts:
         text: Acabas de cruzar un paso bajo nivel con agua y notas que el auto frena menos. ¿Cómo lo solucionas?
         answer: Avanzo lento y piso el freno suavemente varias veces
         wrong:
-          - text: Me detengo y espero a que se sequen solos
+          - text: Me detengo y espero a que los frenos se sequen solos
             note: Detenidos tardan mucho. Lo que los seca es el roce.
           - text: Doy un pisotón a fondo al pedal
             note: Una frenada brusca sobre mojado puede hacerte patinar.

@@ -110,7 +110,7 @@ concepts:
         wrong:
           - text: La más baja de la caja
             note: Tanta fuerza en las ruedas las hace patinar sobre la nieve.
-          - text: Varias, según la pendiente
+          - text: Varias, cambiando en plena subida
             note: Cada cambio da un tirón que puede romper la adherencia.
         explanation: En una marcha alta las ruedas motrices reciben la fuerza con más suavidad, y es menos probable que patinen.
       - variation: 2
