@@ -263,9 +263,9 @@ concepts:
         text: En la Carretera Austral, un banderero te avisa que la espera será de unos tres minutos. ¿Qué es lo más económico?
         answer: Apagar el motor mientras estés detenido
         wrong:
-          - text: Dejarlo andando en neutro
+          - text: Dejar el motor andando en neutro
             note: Una partida gasta menos que tres minutos de motor encendido.
-          - text: Dejarlo en primera con el embrague pisado
+          - text: Esperar en primera con el embrague pisado
             note: Con el auto detenido, el motor consume igual aunque haya un cambio puesto.
         explanation: Tres minutos superan de sobra el minuto a partir del cual conviene apagar.
       - variation: 3
