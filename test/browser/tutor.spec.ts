@@ -135,6 +135,16 @@ test('a retry reuses its requestId', async ({ phone, stack }) => {
   expect(retryRequest.requestId).toBe(firstRequest.requestId);
 });
 
+test('a retry after a restart reuses its requestId', async ({ phone, stack }) => {
+  await openTutor(phone, stack, { wheelCount: 1 });
+  await interceptNextRequest(phone, (route) => route.abort());
+  const firstRequest = await tapAndGetRequestBody(phone, concept.title);
+  await phone.open();
+  await phone.tap('Tutor con IA');
+  const retryRequest = await tapAndGetRequestBody(phone, concept.title);
+  expect(retryRequest.requestId).toBe(firstRequest.requestId);
+});
+
 test('a retry after a lost response is not charged twice', async ({ phone, stack }) => {
   await openTutor(phone, stack, { wheelCount: 2 });
   await dropNextResponse(phone);

@@ -28,12 +28,14 @@ export const useTutor = seatStore<TutorState>(({ api, journal, sync, world }) =>
 
   /** Reuses the previous `requestId` until its note is stored, so a retry is never charged twice. */
   function getRequestId(conceptId: string) {
-    const previousId = get().requests[conceptId]?.requestId;
+    const previousId = journal.snapshot.device.tutorRequestIds[conceptId];
     const isRetry = previousId && !getNotes(conceptId).some(({ id }) => id === previousId);
     return isRetry ? previousId : world.newId();
   }
 
   async function sendRequest(conceptId: string, requestId: string): Promise<Problem | null> {
+    const tutorRequestIds = { ...journal.snapshot.device.tutorRequestIds, [conceptId]: requestId };
+    await journal.write({ device: { tutorRequestIds } });
     const answers = await journal.answersTo(conceptId);
     const wrongAnswers = getRecentMistakes(answers, TUTOR_MISTAKES_LIMIT);
     const outcome = await api.askTutor({ requestId, conceptId, wrongAnswers });

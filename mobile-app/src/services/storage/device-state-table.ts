@@ -19,6 +19,8 @@ export interface DeviceState {
   readingPlaces: Record<number, number>;
   /** A purchase that the server has not confirmed yet. */
   purchase: StorePurchase | null;
+  /** The `requestId` of the latest tutor request, by concept id. */
+  tutorRequestIds: Record<string, string>;
 }
 
 const BLANK: DeviceState = {
@@ -30,6 +32,7 @@ const BLANK: DeviceState = {
   openPracticalExam: null,
   readingPlaces: {},
   purchase: null,
+  tutorRequestIds: {},
 };
 
 export async function loadDeviceState(sql: Sql): Promise<DeviceState> {
