@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon, Text, type IconName } from '../components/ui';
 import { PracticeScreen } from '../screens/driving/PracticeScreen';
 import { ExamsScreen } from '../screens/exams/ExamsScreen';
@@ -14,6 +15,9 @@ import { colors } from '../theme';
 import type { TabParams } from './types';
 
 const BAR_HEIGHT = 60;
+
+// The default on phones. In a browser, it removes inactive tabs from the keyboard's focus order.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

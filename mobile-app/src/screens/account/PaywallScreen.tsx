@@ -15,17 +15,18 @@ import type { ScreenProps } from '../../navigation/types';
 import { useCourse, useWorld } from '../../stores/context';
 import { usePremium, type PurchaseResult } from '../../stores/premium-store';
 import { useLearner, useStudy } from '../../stores/study';
+import { formatNumber } from '../../text/formats';
 import { PROCESSING, purchaseNotice } from './purchase-notices';
 
 function Benefits() {
   const { chapters, concepts, routes } = useCourse();
-  const questions = concepts.flatMap((concept) => concept.questions).length;
+  const questionCount = concepts.flatMap((concept) => concept.questions).length;
   return (
     <ListCard>
       <ListRow
         icon="book-outline"
         title={`Los ${chapters.length} capítulos`}
-        subtitle={`${questions} preguntas explicadas`}
+        subtitle={`${formatNumber(questionCount)} preguntas explicadas`}
       />
       <ListRow
         icon="car-outline"

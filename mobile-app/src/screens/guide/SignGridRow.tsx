@@ -22,7 +22,7 @@ const SignTile = memo(function SignTile({ sign }: { sign: Sign }) {
       <Text variant="label" centred>
         {name}
       </Text>
-      <Text variant="caption" tone="neutral" centred numberOfLines={3} style={styles.meaning}>
+      <Text variant="caption" tone="neutral" numberOfLines={3} style={styles.meaning}>
         {meaning}
       </Text>
     </Touchable>

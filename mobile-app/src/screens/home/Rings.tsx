@@ -11,30 +11,30 @@ import { spacing } from '../../theme';
 
 interface RingProps {
   name: string;
-  figure: string;
-  /** The figure in words, for screen readers. */
-  says: string;
+  value: string;
+  /** Follows `value` in the accessibility label. */
+  valueSuffix: string;
   tab: keyof TabParams;
   done: number;
   started?: number;
 }
 
-function Ring({ name, figure, says, tab, ...shares }: RingProps) {
+function Ring({ name, value, valueSuffix, tab, ...fractions }: RingProps) {
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={`${name}: ${says}`}
+      aria-label={`${name}: ${value} ${valueSuffix}`}
       onPress={() => navigation.navigate('Tabs', { screen: tab })}
       style={styles.ring}
     >
-      <ProgressRing size={68} {...shares}>
-        <Text variant="label" maxFontSizeMultiplier={1.2}>
-          {figure}
-        </Text>
-      </ProgressRing>
       <Text variant="label" tone="neutral">
         {name}
       </Text>
+      <ProgressRing size={68} {...fractions}>
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
+          {value}
+        </Text>
+      </ProgressRing>
     </Touchable>
   );
 }
@@ -49,22 +49,22 @@ export function Rings() {
     <Card style={styles.rings}>
       <Ring
         name="Teoría"
-        figure={`${theory}%`}
-        says={`${theory}% dominado`}
+        value={`${theory}%`}
+        valueSuffix="dominado"
         tab="Theory"
         {...masteryShares(learner, concepts)}
       />
       <Ring
         name="Rutas"
-        figure={`${routes}/${ROUTE_COUNT}`}
-        says={`${routes} de ${ROUTE_COUNT} aprobadas`}
+        value={`${routes}/${ROUTE_COUNT}`}
+        valueSuffix="aprobadas"
         tab="Practice"
         done={routes / ROUTE_COUNT}
       />
       <Ring
         name="Ensayos"
-        figure={`${mocks}/${MOCKS_TO_PASS}`}
-        says={`${mocks} de ${MOCKS_TO_PASS} aprobados`}
+        value={`${mocks}/${MOCKS_TO_PASS}`}
+        valueSuffix="aprobados"
         tab="Exams"
         done={mocks / MOCKS_TO_PASS}
       />
@@ -74,5 +74,5 @@ export function Rings() {
 
 const styles = StyleSheet.create({
   rings: { flexDirection: 'row', flexWrap: 'wrap' },
-  ring: { flexGrow: 1, alignItems: 'center', gap: spacing.sm },
+  ring: { flexGrow: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.sm },
 });

@@ -18,7 +18,7 @@ export function RecentResults() {
             icon="clipboard-outline"
             tone="neutral"
             title="Aún no tienes resultados"
-            subtitle="Completa un ensayo, una ruta o un test psicotécnico y lo verás aquí."
+            subtitle="Completa un ensayo, una ruta o un test psicométrico y lo verás aquí."
           />
         }
         showAllLabel={`Ver los ${results.length} resultados`}

@@ -59,7 +59,7 @@ export const ACHIEVEMENT_LABELS: Record<AchievementCode, AchievementLabel> = {
   'all-psycho-tests': {
     icon: 'pulse-outline',
     title: 'Reflejos',
-    requirement: 'Haz los tres tests psicotécnicos',
+    requirement: 'Haz los tres tests psicométricos',
   },
   'first-mock': { icon: 'clipboard-outline', title: 'Luz verde', requirement: 'Aprueba un ensayo' },
   'perfect-exam': {
