@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { localDay } from '@pista-b/core/calendar';
 import type { Course, CourseQuestion, CourseTopic } from '@pista-b/core/course';
-import { createExamAttempt, EXAM_DOUBLE_COUNT, EXAM_QUESTION_COUNT } from '@pista-b/core/exam';
-import type { Draft, ExamKind } from '@pista-b/core/records';
+import { createExamAttempt, createOpenExam, gradeAnswers } from '@pista-b/core/exam';
+import { NEW_LEARNER, type Draft, type ExamKind } from '@pista-b/core/records';
 
 /** Writes the records of a learner's past, as the app would have. Each step takes a second. */
 export class History {
@@ -94,27 +94,16 @@ export class History {
 
   /** With one mistake, on a single-point question. */
   passExam(kind: ExamKind) {
-    const takeQuestions = (isDouble: boolean, count: number) =>
-      this.course.concepts
-        .filter(({ doublePoint }) => doublePoint === isDouble)
-        .slice(0, count)
-        .flatMap(({ questions }) => questions.slice(0, 1));
-    const doubles = takeQuestions(true, EXAM_DOUBLE_COUNT);
-    const questions = [
-      ...takeQuestions(false, EXAM_QUESTION_COUNT - EXAM_DOUBLE_COUNT),
-      ...doubles,
-    ];
-    const exam = {
-      id: randomUUID(),
-      kind,
-      questionIds: questions.map(({ id }) => id),
-      doubleIds: doubles.map(({ id }) => id),
-      answers: questions.map((question, index) => pick(question, index > 0)),
-      startedAt: this.tick().at,
-    };
+    const id = randomUUID();
+    const exam = createOpenExam(this.course, NEW_LEARNER, { id, kind, now: this.now });
+    const blankAnswers = gradeAnswers(this.course, exam);
+    const mistakeIndex = blankAnswers.findIndex(({ isDouble }) => !isDouble);
+    const answers = blankAnswers.map(({ question }, index) =>
+      pick(question, index !== mistakeIndex),
+    );
     const { day } = this.tick();
-    const data = createExamAttempt(this.course, exam, this.now, () => day);
-    this.records.push({ kind: 'examAttempt', id: exam.id, data });
+    const data = createExamAttempt(this.course, { ...exam, answers }, this.now, () => day);
+    this.records.push({ kind: 'examAttempt', id, data });
     return this;
   }
 
