@@ -131,8 +131,8 @@ function RecentAttempts() {
       {examAttempts.length > RECENT_ATTEMPT_LIMIT && (
         <Button
           kind="quiet"
-          label="Ver todos en Progreso"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
+          label="Ver todo el historial"
+          onPress={() => navigation.navigate('ResultHistory')}
         />
       )}
     </>

@@ -16,7 +16,7 @@ function QuestionCell({ number, isAnswered, isDouble, onPress }: CellProps) {
   return (
     <View style={styles.column}>
       <Touchable
-        aria-label={`Pregunta ${number}, ${status}${isDouble ? ', vale 2 puntos' : ''}`}
+        aria-label={`Pregunta ${number}${isDouble ? ' ×2, vale 2 puntos' : ''}, ${status}`}
         onPress={onPress}
         style={[styles.cell, isAnswered ? styles.answered : styles.unanswered]}
       >
