@@ -1,4 +1,4 @@
-import { ROUTE_COUNT } from '@pista-b/core/progress';
+import { readyForFinal } from '../../dev/learners/test-logins';
 import {
   answerQuestions,
   completeExam,
@@ -7,8 +7,6 @@ import {
   waitForQuestion,
 } from '../support/exam';
 import { course, expect, History, test } from '../support/fixtures';
-
-const ROUTES = Array.from({ length: ROUTE_COUNT }, (_, index) => ({ id: index + 1 }));
 
 async function signInNewAccount(phone, stack, profile) {
   const account = await stack.newAccount(profile);
@@ -25,13 +23,6 @@ async function getServerRecords(account, kind) {
 async function leaveExam(phone, answeredCount) {
   await phone.tap('Salir');
   await phone.sees(`Llevas ${answeredCount} de 35 preguntas`);
-}
-
-/** Meets every requirement of the Final Exam except, possibly, the passed mock exams. */
-function createGateProfile(passedMockCount) {
-  const history = new History(course).master(course.topics).passRoutes('exam', ROUTES);
-  for (let index = 0; index < passedMockCount; index++) history.passExam('mock');
-  return { premium: true, history: history.records };
 }
 
 test.describe('the countdown', () => {
@@ -82,6 +73,7 @@ test.describe('the countdown', () => {
     await phone.page.clock.fastForward('02:00:00');
     await phone.open();
     await phone.sees('Entregamos tu ensayo tal como lo dejaste.');
+    await expect.poll(() => getServerRecords(account, 'examAttempt')).toHaveLength(1);
     await phone.open();
     await phone.synced();
     expect(await getServerRecords(account, 'examAttempt')).toHaveLength(1);
@@ -189,7 +181,11 @@ test.describe('an open exam', () => {
 });
 
 test.describe('the free ensayo', () => {
-  test.beforeEach(({ phone, stack }) => signInNewAccount(phone, stack));
+  let account;
+
+  test.beforeEach(async ({ phone, stack }) => {
+    account = await signInNewAccount(phone, stack);
+  });
 
   test('it explains a mistake from a locked chapter', async ({ phone }) => {
     const questions = await completeExam(phone, { count: 3, isCorrect: () => false });
@@ -215,6 +211,22 @@ test.describe('the free ensayo', () => {
     await phone.tap('Más ensayos con Premium');
     await expect(phone.control('Restaurar')).toBeVisible();
   });
+
+  test('its start screen locks once another device has consumed it', async ({
+    phone,
+    newPhone,
+  }) => {
+    await phone.tab('Exámenes');
+    await phone.tap('Rendir un ensayo');
+    await phone.setOffline(true);
+    const otherPhone = await newPhone();
+    await otherPhone.signIn(account);
+    await completeExam(otherPhone, { count: 1 });
+    await expect.poll(() => getServerRecords(account, 'examAttempt')).toHaveLength(1);
+    await phone.setOffline(false);
+    await phone.sees('Ya usaste tu ensayo gratis');
+    await expect(phone.control('Comenzar ensayo')).toBeHidden();
+  });
 });
 
 test.describe('the Final Exam', () => {
@@ -222,7 +234,13 @@ test.describe('the Final Exam', () => {
     phone,
     stack,
   }) => {
-    await signInNewAccount(phone, stack, createGateProfile(2));
+    const history = new History(course)
+      .master(course.topics)
+      .passRoutes('single')
+      .passRoutes('exam')
+      .passExam('mock')
+      .passExam('mock');
+    await signInNewAccount(phone, stack, { premium: true, history: history.records });
     await phone.tab('Exámenes');
     await phone.tap('Examen Final');
     await phone.sees('Cumples 4 de sus 5 requisitos.');
@@ -231,7 +249,7 @@ test.describe('the Final Exam', () => {
   });
 
   test('a pass leads to a certificate with its score', async ({ phone, stack }) => {
-    await signInNewAccount(phone, stack, createGateProfile(3));
+    await signInNewAccount(phone, stack, { premium: true, history: readyForFinal(course).records });
     await completeExam(phone, { kind: 'final' });
     await phone.tap('Ver certificado');
     await phone.sees('Certificado de preparación');
@@ -298,7 +316,7 @@ test.describe('the certificate', () => {
   });
 
   test('offline, Share says "Sin conexión" and only Download works', async ({ phone }) => {
-    await phone.page.context().setOffline(true);
+    await phone.setOffline(true);
     await phone.tap('Compartir');
     await phone.sees('Sin conexión');
     await phone.tap('Descargar PDF');

@@ -13,16 +13,16 @@ import { seatStore } from './context';
 interface ExamState {
   exam: OpenExam | null;
   questionIndex: number;
-  /** True from `submitExam` until its commit. The answers are read-only meanwhile. */
-  isSubmitting: boolean;
-  /** The last submitted attempt, until its result is opened or dismissed. */
-  pendingResult: WithId<ExamAttempt> | null;
+  /** Set before its commit completes, so that the result does not wait for storage. */
+  submittedAttempt: WithId<ExamAttempt> | null;
+  /** True until the result of `submittedAttempt` is opened or dismissed. */
+  isResultPending: boolean;
   /** No-op while an exam is open, or if `kind` is locked. */
   startExam: (kind: ExamKind) => void;
   showQuestion: (questionIndex: number) => void;
   chooseOption: (chosenIndex: number) => void;
   /** Idempotent: the learner and the deadline may both call it. */
-  submitExam: () => Promise<void>;
+  submitExam: () => void;
   clearPendingResult: () => void;
 }
 
@@ -42,22 +42,22 @@ export const useExam = seatStore<ExamState>(({ course, journal, save, world }) =
   return {
     exam: storedExam,
     questionIndex: getResumeIndex(storedExam),
-    isSubmitting: false,
-    pendingResult: null,
+    submittedAttempt: null,
+    isResultPending: false,
 
     startExam(kind) {
       const { learner } = journal.snapshot;
       if (get().exam || !canStartExam(course, learner, kind)) return;
       const exam = createOpenExam(course, learner, { id: world.newId(), kind, now: clock.now() });
-      set({ exam, questionIndex: 0, pendingResult: null });
+      set({ exam, questionIndex: 0, submittedAttempt: null });
       void save({ device: { openExam: exam } });
     },
 
     showQuestion: (questionIndex) => set({ questionIndex }),
 
     chooseOption(chosenIndex) {
-      const { exam, questionIndex, isSubmitting } = get();
-      if (!exam || isSubmitting || getRemainingMs(exam, clock.now()) === 0) return;
+      const { exam, questionIndex } = get();
+      if (!exam || getRemainingMs(exam, clock.now()) === 0) return;
       const answers = [...exam.answers];
       answers[questionIndex] = chosenIndex;
       const openExam = { ...exam, answers };
@@ -65,19 +65,18 @@ export const useExam = seatStore<ExamState>(({ course, journal, save, world }) =
       void save({ device: { openExam } });
     },
 
-    async submitExam() {
-      const { exam, isSubmitting } = get();
-      if (!exam || isSubmitting) return;
-      set({ isSubmitting: true });
+    submitExam() {
+      const { exam } = get();
+      if (!exam) return;
       const attempt = createExamAttempt(course, exam, clock.now(), (ms) => clock.dayOf(ms));
-      await save({
+      set({ exam: null, submittedAttempt: { ...attempt, id: exam.id }, isResultPending: true });
+      void save({
         choices: createChoices(exam),
         records: [{ kind: 'examAttempt', id: exam.id, data: attempt }],
         device: { openExam: null },
       });
-      set({ exam: null, isSubmitting: false, pendingResult: { ...attempt, id: exam.id } });
     },
 
-    clearPendingResult: () => set({ pendingResult: null }),
+    clearPendingResult: () => set({ isResultPending: false }),
   };
 });

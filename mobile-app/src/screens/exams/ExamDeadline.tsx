@@ -10,14 +10,14 @@ function AutoSubmit({ exam }: { exam: OpenExam }) {
   const isExpired = useExamCountdown(exam) === 0;
   const submitExam = useExam((state) => state.submitExam);
   useEffect(() => {
-    if (isExpired) void submitExam();
+    if (isExpired) submitExam();
   }, [isExpired, submitExam]);
   return null;
 }
 
 function TimeoutDialog() {
   const navigation = useNavigation();
-  const attempt = useExam((state) => state.pendingResult);
+  const attempt = useExam((state) => state.isResultPending && state.submittedAttempt);
   const clearPendingResult = useExam((state) => state.clearPendingResult);
   if (!attempt || !hasTimedOut(attempt)) return null;
 

@@ -19,27 +19,21 @@ function describeCompletion(exam: OpenExam) {
 
 function SubmitButton({ exam }: { exam: OpenExam }) {
   const submitExam = useExam((state) => state.submitExam);
-  const isSubmitting = useExam((state) => state.isSubmitting);
   const [isConfirming, setIsConfirming] = useState(false);
   const noun = EXAM_NOUNS[exam.kind];
-
-  function handleConfirm() {
-    setIsConfirming(false);
-    void submitExam();
-  }
 
   return (
     <>
       <Button
         label={`Entregar ${noun}`}
-        busy={isSubmitting}
+
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmDialog
           title={`¿Entregar el ${noun}?`}
           message={`${describeCompletion(exam)}. Después no podrás cambiar tus respuestas.`}
-          confirm={{ label: 'Sí, entregar', onPress: handleConfirm }}
+          confirm={{ label: 'Sí, entregar', onPress: submitExam }}
           cancelLabel="Seguir revisando"
           onCancel={() => setIsConfirming(false)}
         />

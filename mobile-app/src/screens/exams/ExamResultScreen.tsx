@@ -1,87 +1,50 @@
 import { countAnswered, getExamBreakdown } from '@pista-b/core/exam';
-import { sumOf } from '@pista-b/core/lists';
-import { useState } from 'react';
-import { FlatList } from 'react-native';
-import {
-  AppBar,
-  bodyStyle,
-  Column,
-  FixedScreen,
-  Notice,
-  Section,
-  Segmented,
-} from '../../components/ui';
+import { useDeferredValue } from 'react';
+import { AppBar, Notice, Screen } from '../../components/ui';
 import { found } from '../../navigation/found';
 import type { ScreenProps } from '../../navigation/types';
 import { useCourse } from '../../stores/context';
+import { useExam } from '../../stores/exam-store';
 import { useStudy } from '../../stores/study';
-import { ChapterResultCard } from './ChapterResultCard';
 import { EXAM_NOUNS } from './exam-text';
 import { ResultActions } from './ResultActions';
+import { ResultBreakdown } from './ResultBreakdown';
 import { ScoreCard } from './ScoreCard';
 
-export function ExamResultScreen({ route }: ScreenProps<'ExamResult'>) {
-  const { attemptId } = route.params;
-  const course = useCourse();
-  const attempt = found(
-    useStudy(({ learner }) => learner.examAttempts.find(({ id }) => id === attemptId)),
+/** Also resolves an attempt whose commit is still pending. */
+function useExamAttempt(attemptId: string) {
+  const submittedAttempt = useExam((state) => state.submittedAttempt);
+  return useStudy(({ learner }) =>
+    submittedAttempt?.id === attemptId
+      ? submittedAttempt
+      : learner.examAttempts.find(({ id }) => id === attemptId),
   );
+}
+
+export function ExamResultScreen({ route }: ScreenProps<'ExamResult'>) {
+  const course = useCourse();
+  const attempt = found(useExamAttempt(route.params.attemptId));
   // A blank attempt does not consume the free mock exam, so its review would expose the whole bank.
   const isBlank = countAnswered(attempt) === 0;
   const breakdown = isBlank ? [] : getExamBreakdown(course, attempt);
   const mistakes = breakdown.flatMap((result) => result.mistakes);
-  const questionCount = sumOf(breakdown, ({ answers }) => answers.length);
-  const [showsAllAnswers, setShowsAllAnswers] = useState(mistakes.length === 0);
+  // The breakdown holds most of the views, so it mounts in a deferred render after the score.
+  const isInitialRender = useDeferredValue(false, true);
 
   return (
-    <FixedScreen
+    <Screen
       header={<AppBar closes title={`Resultado del ${EXAM_NOUNS[attempt.kind]}`} />}
       footer={<ResultActions attempt={attempt} mistakes={mistakes} />}
     >
-      <FlatList
-        tabIndex={0}
-        contentContainerStyle={bodyStyle}
-        data={breakdown}
-        initialNumToRender={2}
-        keyExtractor={({ chapter }) => String(chapter.id)}
-        renderItem={({ item }) => (
-          <ChapterResultCard
-            result={item}
-            attemptId={attemptId}
-            showsAllAnswers={showsAllAnswers}
-          />
-        )}
-        ListHeaderComponent={
-          <Column gap="base">
-            <ScoreCard attempt={attempt} />
-            {isBlank ? (
-              <Notice
-                tone="primary"
-                title="No respondiste ninguna pregunta"
-                detail="No hay nada que revisar. Puedes rendirlo de nuevo cuando quieras."
-              />
-            ) : (
-              <Section title="Por capítulo y concepto">
-                {questionCount < attempt.questionIds.length && (
-                  <Notice
-                    tone="neutral"
-                    title="Faltan algunas preguntas"
-                    detail="Aparecerán cuando el curso se actualice en este teléfono."
-                  />
-                )}
-                <Segmented
-                  options={[
-                    { value: false, label: `Errores (${mistakes.length})` },
-                    { value: true, label: `Todas (${questionCount})` },
-                  ]}
-                  value={showsAllAnswers}
-                  onChange={setShowsAllAnswers}
-                />
-              </Section>
-            )}
-          </Column>
-        }
-      />
-    </FixedScreen>
+      <ScoreCard attempt={attempt} />
+      {isBlank && (
+        <Notice
+          tone="primary"
+          title="No respondiste ninguna pregunta"
+          detail="No hay nada que revisar. Puedes rendirlo de nuevo cuando quieras."
+        />
+      )}
+      {!isBlank && !isInitialRender && <ResultBreakdown attempt={attempt} breakdown={breakdown} />}
+    </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { ExamQuestion } from './ExamQuestion';
 
 export function ExamScreen({ navigation }: ScreenProps<'Exam'>) {
   const exam = useExam((state) => state.exam);
-  const attemptId = useExam((state) => state.pendingResult?.id);
+  const attemptId = useExam((state) => state.submittedAttempt?.id);
   const clearPendingResult = useExam((state) => state.clearPendingResult);
   const [isOverviewOpen, setIsOverviewOpen] = useState(false);
 
