@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { Loading } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useExam } from '../../stores/exam-store';
 import { ExamOverview } from './ExamOverview';
@@ -17,7 +16,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>) {
     navigation.replace('ExamResult', { attemptId });
   }, [attemptId, clearPendingResult, navigation]);
 
-  if (!exam) return <Loading />;
+  if (!exam) return null;
   return isOverviewOpen ? (
     <ExamOverview exam={exam} onClose={() => setIsOverviewOpen(false)} />
   ) : (
