@@ -1,18 +1,27 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing, tones } from '../../theme';
+import { colors, radius, sizes, spacing, tones, type Tone } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 /** `picked` says nothing of correctness; `missed` is the right option when another was chosen. */
 export type OptionMark = 'none' | 'picked' | 'right' | 'missed' | 'wrong';
 
-const LOOKS = {
+const createToneStyles = (tone: Tone) =>
+  StyleSheet.create({
+    option: { borderColor: tones[tone].strong, backgroundColor: tones[tone].soft },
+    bullet: { backgroundColor: tones[tone].strong },
+  });
+
+const CORRECT = { styles: createToneStyles('success'), icon: 'checkmark-outline' } as const;
+const INCORRECT = { styles: createToneStyles('danger'), icon: 'close-outline' } as const;
+
+const APPEARANCES = {
   none: null,
-  picked: { tone: tones.primary, icon: null, says: '' },
-  right: { tone: tones.success, icon: 'checkmark-outline', says: 'Tu respuesta, correcta: ' },
-  missed: { tone: tones.success, icon: 'checkmark-outline', says: 'Respuesta correcta: ' },
-  wrong: { tone: tones.danger, icon: 'close-outline', says: 'Tu respuesta, incorrecta: ' },
-} as const;
+  picked: { styles: createToneStyles('primary'), icon: null, labelPrefix: '' },
+  right: { ...CORRECT, labelPrefix: 'Tu respuesta, correcta: ' },
+  missed: { ...CORRECT, labelPrefix: 'Respuesta correcta: ' },
+  wrong: { ...INCORRECT, labelPrefix: 'Tu respuesta, incorrecta: ' },
+};
 
 interface Props {
   index: number;
@@ -23,24 +32,25 @@ interface Props {
 }
 
 export const Option = memo(function Option({ index, letter, text, mark, onChoose }: Props) {
-  const look = LOOKS[mark];
+  const appearance = APPEARANCES[mark];
   return (
     <Touchable
       role="radio"
       aria-checked={mark !== 'none' && mark !== 'missed'}
-      aria-label={`${look?.says ?? ''}${text}`}
+      aria-label={`${appearance?.labelPrefix ?? ''}${text}`}
       disabled={!onChoose}
       onPress={() => onChoose?.(index)}
-      style={[
-        styles.option,
-        look && { borderColor: look.tone.strong, backgroundColor: look.tone.soft },
-      ]}
+      style={[styles.option, appearance?.styles.option]}
     >
-      <View style={[styles.bullet, look && { backgroundColor: look.tone.strong }]}>
-        {look?.icon ? (
-          <Icon name={look.icon} size={18} tone="inverse" />
+      <View style={[styles.bullet, appearance?.styles.bullet]}>
+        {appearance?.icon ? (
+          <Icon name={appearance.icon} size={18} tone="inverse" />
         ) : (
-          <Text variant="label" tone={look ? 'inverse' : 'neutral'} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="label"
+            tone={appearance ? 'inverse' : 'neutral'}
+            maxFontSizeMultiplier={1.3}
+          >
             {letter}
           </Text>
         )}

@@ -1,49 +1,60 @@
-import type { CourseQuestion } from '@pista-b/core/course';
-import { isRight, questionsLeft, withQuestions, type OpenQuiz } from '@pista-b/core/drill';
+import { isRight, questionsLeft, withQuestions } from '@pista-b/core/drill';
 import { StateChange } from '../../components/course/ConceptState';
 import { AskedQuestion } from '../../components/question/AskedQuestion';
+import { QuizProgress } from '../../components/question/QuizProgress';
 import { AppBar, Button, Column, FixedScreen, Text } from '../../components/ui';
 import { useCourse } from '../../stores/context';
-import type { Verdict } from '../../stores/quiz-store';
-import { LaneProgress } from './LaneProgress';
+import { useQuiz } from '../../stores/quiz-store';
 
-interface Props {
-  quiz: OpenQuiz;
-  question: CourseQuestion;
-  verdict: Verdict | null;
-  onAnswer: (chosenIndex: number) => void;
-  onAdvance: () => void;
-}
-
-export function QuizQuestion({ quiz, question, verdict, onAnswer, onAdvance }: Props) {
+function SessionProgress() {
   const course = useCourse();
+  const { quiz, verdict } = useQuiz((state) => state);
+  if (!quiz) return null;
   const results = withQuestions(course, quiz.answers).map(isRight);
   return (
-    <FixedScreen
-      header={
-        <AppBar closes>
-          <LaneProgress
-            results={results}
-            position={results.length + (verdict ? 0 : 1)}
-            total={results.length + questionsLeft(course, quiz).length}
-          />
-        </AppBar>
-      }
-      footer={<Button label="Continuar" disabled={!verdict} onPress={onAdvance} />}
-    >
-      <AskedQuestion
-        question={question}
-        contextId={quiz.id}
-        chosenIndex={verdict?.chosenIndex ?? null}
-        onChoose={onAnswer}
-      >
-        {verdict && (
-          <Column gap="xs">
-            <Text variant="label">{question.concept.title}</Text>
-            <StateChange from={verdict.from} to={verdict.to} />
-          </Column>
-        )}
-      </AskedQuestion>
-    </FixedScreen>
+    <QuizProgress
+      results={results}
+      questionNumber={results.length + (verdict ? 0 : 1)}
+      questionCount={results.length + questionsLeft(course, quiz).length}
+    />
   );
 }
+
+function CurrentQuestion() {
+  const { quiz, question, verdict, answer } = useQuiz((state) => state);
+  if (!quiz || !question) return null;
+  return (
+    <AskedQuestion
+      question={question}
+      contextId={quiz.id}
+      chosenIndex={verdict?.chosenIndex ?? null}
+      onChoose={answer}
+    >
+      {verdict && (
+        <Column gap="xs">
+          <Text variant="label">{question.concept.title}</Text>
+          <StateChange from={verdict.from} to={verdict.to} />
+        </Column>
+      )}
+    </AskedQuestion>
+  );
+}
+
+function ContinueButton() {
+  const { verdict, advance } = useQuiz((state) => state);
+  return <Button label="Continuar" disabled={!verdict} onPress={advance} />;
+}
+
+/** Each part subscribes to the store itself, so that a tap does not re-render this layout. */
+export const QuizQuestion = () => (
+  <FixedScreen
+    header={
+      <AppBar closes>
+        <SessionProgress />
+      </AppBar>
+    }
+    footer={<ContinueButton />}
+  >
+    <CurrentQuestion />
+  </FixedScreen>
+);

@@ -19,18 +19,12 @@ function NothingDue() {
   );
 }
 
-export function QuizScreen() {
-  const { quiz, question, verdict, answer, advance } = useQuiz((state) => state);
-  if (quiz && question) {
-    return (
-      <QuizQuestion
-        quiz={quiz}
-        question={question}
-        verdict={verdict}
-        onAnswer={answer}
-        onAdvance={advance}
-      />
-    );
-  }
+function QuizEnd() {
+  const quiz = useQuiz((state) => state.quiz);
   return quiz?.answers.length ? <QuizSummary quiz={quiz} /> : <NothingDue />;
+}
+
+export function QuizScreen() {
+  const hasQuestion = useQuiz(({ question }) => question !== undefined);
+  return hasQuestion ? <QuizQuestion /> : <QuizEnd />;
 }

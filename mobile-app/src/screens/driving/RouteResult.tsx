@@ -1,11 +1,11 @@
 import type { DriveResult, Route } from '@pista-b/core/driving';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { QuizProgress } from '../../components/question/QuizProgress';
 import { AppBar, Button, ListCard, ListRow, Screen } from '../../components/ui';
 import { useLock } from '../../hooks/useLock';
 import type { ScreenProps } from '../../navigation/types';
 import { useCourse } from '../../stores/context';
-import { LaneProgress } from '../drill/LaneProgress';
 import { DriveSummary } from './DriveSummary';
 import { RouteQuestion } from './RouteQuestion';
 
@@ -47,10 +47,10 @@ export function RouteResult({ route, runId, result, onRetry }: Props) {
         key={questionId}
         header={
           <AppBar closes>
-            <LaneProgress
+            <QuizProgress
               results={quizResults}
-              position={quizResults.length + 1}
-              total={questionCount}
+              questionNumber={quizResults.length + 1}
+              questionCount={questionCount}
             />
           </AppBar>
         }
