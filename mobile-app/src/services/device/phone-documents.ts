@@ -6,14 +6,17 @@ import type { Documents, PrintedDocument } from '../world';
 /** iOS reports a print window that was closed without printing as this error. */
 const CLOSED_UNPRINTED = 'ERR_PRINT_INCOMPLETE';
 
-const folder = () => new Directory(Paths.document, 'documentos');
+/** In points. iOS ignores the stylesheet's `@page` margin, and its default is 0. */
+const IOS_MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
+
+const getOutputDirectory = () => new Directory(Paths.document, 'documentos');
 
 async function savePdf({ name, html }: PrintedDocument): Promise<string> {
-  const { uri } = await Print.printToFileAsync({ html });
-  folder().create({ idempotent: true });
-  const saved = new File(folder(), `${name}.pdf`);
-  await new File(uri).move(saved, { overwrite: true });
-  return saved.uri;
+  const { uri } = await Print.printToFileAsync({ html, margins: IOS_MARGINS });
+  getOutputDirectory().create({ idempotent: true });
+  const outputFile = new File(getOutputDirectory(), `${name}.pdf`);
+  await new File(uri).move(outputFile, { overwrite: true });
+  return outputFile.uri;
 }
 
 export const phoneDocuments: Documents = {
@@ -35,6 +38,6 @@ export const phoneDocuments: Documents = {
   },
 
   eraseSaved() {
-    if (folder().exists) folder().delete();
+    if (getOutputDirectory().exists) getOutputDirectory().delete();
   },
 };
