@@ -1,5 +1,4 @@
-import { getPracticalReports } from '@pista-b/core/driving';
-import { passedRouteIds, ROUTE_COUNT } from '@pista-b/core/progress';
+import { getPracticalReports, passedRouteIds, ROUTE_COUNT } from '@pista-b/core/progress';
 import { useNavigation } from '@react-navigation/native';
 import {
   AppBar,

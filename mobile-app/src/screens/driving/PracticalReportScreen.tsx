@@ -1,4 +1,5 @@
-import { getPracticalReports, type Route } from '@pista-b/core/driving';
+import type { Route } from '@pista-b/core/driving';
+import { getPracticalReports } from '@pista-b/core/progress';
 import type { RouteRun } from '@pista-b/core/records';
 import { DocumentActions } from '../../components/documents/DocumentActions';
 import {

@@ -1,5 +1,5 @@
-import { getViolationTitle, type PracticalReport, type Route } from '@pista-b/core/driving';
-import { ROUTE_COUNT } from '@pista-b/core/progress';
+import { getViolationTitle, type Route } from '@pista-b/core/driving';
+import { type PracticalReport, ROUTE_COUNT } from '@pista-b/core/progress';
 import type { RouteRun } from '@pista-b/core/records';
 import { html, printedPage } from '../../components/documents/printed-page';
 import { formatDay, formatMinutes } from '../../text/formats';

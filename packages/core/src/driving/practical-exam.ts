@@ -1,6 +1,4 @@
-import { groupedBy, sortedBy, sumOf } from '../lists';
-import { passedRouteIds, ROUTE_COUNT } from '../progress';
-import type { Day, RouteRun } from '../records';
+import type { RouteRun } from '../records';
 import type { Route } from './route';
 import { getWorseResult, type DriveResult } from './scoring';
 
@@ -51,32 +49,3 @@ export function recordExamRun(
 
 export const canEndPracticalExam = ({ runs }: OpenPracticalExam) =>
   runs.some(({ passed }) => !passed);
-
-export interface PracticalReport {
-  examId: string;
-  /** In route order. An exam that was ended early has fewer than `ROUTE_COUNT`. */
-  runs: RouteRun[];
-  passedCount: number;
-  passed: boolean;
-  averageScore: number;
-  /** The day of the last drive. */
-  day: Day;
-}
-
-/** One report for each ended exam, in the order of `routeRuns`. */
-export function getPracticalReports(routeRuns: readonly RouteRun[]): PracticalReport[] {
-  return [...groupedBy(routeRuns, ({ examId }) => examId)].flatMap(([examId, examRuns]) => {
-    const runs = sortedBy(examRuns, ({ routeId }) => routeId);
-    const lastRun = runs.at(-1);
-    if (examId === undefined || !lastRun) return [];
-    const passedCount = passedRouteIds(runs).size;
-    return {
-      examId,
-      runs,
-      passedCount,
-      passed: passedCount >= ROUTE_COUNT,
-      averageScore: Math.round(sumOf(runs, ({ score }) => score) / runs.length),
-      day: lastRun.day,
-    };
-  });
-}

@@ -15,7 +15,7 @@ import {
 import { PSYCHO_TESTS, type Day, type Learner } from '../records';
 import { daysToExam } from './plan';
 import type { OpenActivity, Step } from './step';
-import { wordingOf, type Wording } from './wording';
+import { getStepWording, type Wording } from './wording';
 
 /** Nearest first: within so many days of the exam, an ensayo every so many days. */
 const REHEARSALS = [
@@ -99,5 +99,5 @@ export function nextStep(
       study(course, learner, now) ??
       practice(course, learner) ??
       exams(course, learner));
-  return { ...step, ...wordingOf(step) };
+  return { ...step, ...getStepWording(step) };
 }

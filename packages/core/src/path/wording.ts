@@ -20,7 +20,7 @@ const about = ({ count, topic, otherTopics }: Focus, purpose: string) =>
   `${counted(count, 'concepto')} ${purpose} en ${topic.title}` +
   (otherTopics > 0 ? ` y ${counted(otherTopics, 'tema')} más` : '');
 
-export function wordingOf(step: Step): Wording {
+export function getStepWording(step: Step): Wording {
   switch (step.kind) {
     case 'resume':
       return RESUMING[step.activity];

@@ -1,4 +1,4 @@
-import { groupedBy, sortedBy } from '../lists';
+import { sortedBy } from '../lists';
 import { meetsPassMark } from '../psychometric';
 import type {
   Day,
@@ -9,7 +9,7 @@ import type {
   RouteRun,
   WithId,
 } from '../records';
-import { passedRouteIds, ROUTE_COUNT } from './milestones';
+import { getPracticalReports, type PracticalReport } from './milestones';
 
 type ResultDetails =
   | { kind: 'exam'; attempt: ExamAttempt }
@@ -40,24 +40,17 @@ function createRouteResult(run: WithId<RouteRun>): ActivityResult {
   return { kind: 'route', id, finishedAt, day, passed, run };
 }
 
-/** Runs that share an `examId` become one result, dated by the last of them. */
-function createDrivingResults(routeRuns: Learner['routeRuns']): ActivityResult[] {
-  const runsByExamId = groupedBy(routeRuns, (run) => run.examId);
-  return [...runsByExamId].flatMap(([examId, runs]): ActivityResult[] => {
-    const lastRun = runs.at(-1);
-    if (!examId || !lastRun) return runs.map(createRouteResult);
-    const { finishedAt, day } = lastRun;
-    const passedRouteCount = passedRouteIds(runs).size;
-    const passed = passedRouteCount >= ROUTE_COUNT;
-    return [{ kind: 'practicalExam', id: examId, finishedAt, day, passed, passedRouteCount }];
-  });
+function createPracticalExamResult(report: PracticalReport): ActivityResult {
+  const { examId: id, finishedAt, day, passed, passedCount: passedRouteCount } = report;
+  return { kind: 'practicalExam', id, finishedAt, day, passed, passedRouteCount };
 }
 
 /** Every exam, practical exam, route and psychometric test, newest first. */
 export function getResultHistory(learner: Learner): ActivityResult[] {
   const results = [
     ...learner.examAttempts.map(createExamResult),
-    ...createDrivingResults(learner.routeRuns),
+    ...learner.routeRuns.filter(({ examId }) => !examId).map(createRouteResult),
+    ...getPracticalReports(learner.routeRuns).map(createPracticalExamResult),
     ...learner.psychoAttempts.map(createPsychoResult),
   ];
   return sortedBy(results, ({ finishedAt }) => -Date.parse(finishedAt));

@@ -2,11 +2,11 @@ import {
   canEndPracticalExam,
   createPracticalExam,
   getNextExamRoute,
-  getPracticalReports,
   recordExamRun,
   recordPartialResult,
   scoreDrive,
 } from '..';
+import { getPracticalReports } from '../../progress';
 
 const ROUTES = Array.from({ length: 14 }, (_, index) => ({ id: index + 1 }));
 const FINISH_TIME = { finishedAt: '2027-01-09T15:00:00.000Z', day: '2027-01-09' };
