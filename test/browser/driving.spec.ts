@@ -62,7 +62,7 @@ test.describe('route 1', () => {
     await startDrive(phone);
     await playWithTouches(phone, holdControls(3, 'accelerate', 'steerLeft'));
     await expect(getSpeed(phone)).toHaveText('24');
-    await phone.sees('Salida a la pista sin señalizar');
+    await phone.expectText('Salida a la pista sin señalizar');
   });
 
   test('the on-screen controls alone drive it to 100 points', async ({ phone }) => {
@@ -72,7 +72,7 @@ test.describe('route 1', () => {
 
   test('the result gives the municipal class of an unsignalled lane change', async ({ phone }) => {
     await driveRoute(phone, 1, { driver: createDriver('indicators') });
-    await phone.sees('En el examen municipal es un error grave.');
+    await phone.expectText('En el examen municipal es un error grave.');
   });
 
   test('a drive and its answers made offline reach the server on reconnection', async ({
@@ -81,7 +81,7 @@ test.describe('route 1', () => {
     await phone.setOffline(true);
     await driveRoute(phone, 1);
     await answerClosingQuiz(phone, 1);
-    await phone.sees('3 de 3 correctas');
+    await phone.expectText('3 de 3 correctas');
     await phone.setOffline(false);
 
     await expect
@@ -100,56 +100,56 @@ test.describe('route 1', () => {
       Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
       document.dispatchEvent(new Event('visibilitychange'));
     });
-    await phone.sees('En pausa');
+    await phone.expectText('En pausa');
     await advanceDrive(phone, 3000);
     await expect(getSpeed(phone)).toHaveText('8');
   });
 
   test('leaving a drive asks first', async ({ phone }) => {
-    await phone.tap('Comenzar ruta');
-    await phone.tap('Pausar');
-    await phone.tap('Salir');
-    await phone.sees('¿Salir de la ruta?');
-    await phone.tap('Salir de la ruta');
-    await phone.sees('0 de 14 rutas aprobadas');
+    await phone.tapControl('Comenzar ruta');
+    await phone.tapControl('Pausar');
+    await phone.tapControl('Salir');
+    await phone.expectText('¿Salir de la ruta?');
+    await phone.tapControl('Salir de la ruta');
+    await phone.expectText('0 de 14 rutas aprobadas');
   });
 });
 
 for (const name of [getRoute(2).title, 'Examen práctico']) {
   test(`"${name}" opens the Paywall for a free learner`, async ({ stack, phone }) => {
     await phone.signIn(await stack.newAccount());
-    await phone.tab('Práctica');
-    await phone.tap(name);
-    await expect(phone.control('Restaurar')).toBeVisible();
+    await phone.openTab('Práctica');
+    await phone.tapControl(name);
+    await expect(phone.getControl('Restaurar')).toBeVisible();
   });
 }
 
 test('passing a route leads to the next one', async ({ stack, phone }) => {
   await phone.signIn(await stack.newAccount({ premium: true }));
-  await phone.tab('Práctica');
-  await phone.sees(/^Se abre al aprobar la ruta 1$/);
-  await phone.tap('Manejar la ruta 1');
+  await phone.openTab('Práctica');
+  await phone.expectText(/^Se abre al aprobar la ruta 1$/);
+  await phone.tapControl('Manejar la ruta 1');
   await driveRoute(phone, 1);
   await answerClosingQuiz(phone, 1);
-  await phone.tap('Siguiente ruta');
-  await phone.sees(getRoute(2).briefing);
-  await phone.tap('Volver');
-  await expect(phone.control(getRoute(2).title)).toContainText('Disponible');
+  await phone.tapControl('Siguiente ruta');
+  await phone.expectText(getRoute(2).briefing);
+  await phone.tapControl('Volver');
+  await expect(phone.getControl(getRoute(2).title)).toContainText('Disponible');
 });
 
 test.describe('the practical exam', () => {
   let account;
 
   async function openPracticalExam(phone) {
-    await phone.tab('Práctica');
-    await phone.tap('Examen práctico');
+    await phone.openTab('Práctica');
+    await phone.tapControl('Examen práctico');
   }
 
   async function endAfterFailedRoute(phone) {
-    await phone.tap('Comenzar examen');
+    await phone.tapControl('Comenzar examen');
     await driveRoute(phone, 1, { isExam: true, driver: leaveRoad });
-    await phone.tap('Terminar examen');
-    await phone.tap('Terminar y ver informe');
+    await phone.tapControl('Terminar examen');
+    await phone.tapControl('Terminar y ver informe');
   }
 
   test.beforeEach(async ({ stack, phone }) => {
@@ -160,25 +160,25 @@ test.describe('the practical exam', () => {
 
   test('passes after all 14 routes, which sync as one exam', async ({ phone }) => {
     await passPracticalExam(phone);
-    await phone.sees('Examen aprobado');
+    await phone.expectText('Examen aprobado');
     await expect.poll(() => getServerRecords(account, 'routeRun')).toHaveLength(14);
     const runs = await getServerRecords(account, 'routeRun');
     expect([...new Set(runs.map(({ examId }) => examId))]).toEqual([expect.any(String)]);
   });
 
   test('restarts a route after a kill and scores the worse drive', async ({ phone }) => {
-    await phone.tap('Comenzar examen');
+    await phone.tapControl('Comenzar examen');
     await startDrive(phone);
     await playWithTouches(phone, UNSIGNALLED_PULL_OUT);
     // The player shows nothing when the violation is committed, so the notice is awaited first.
-    await phone.tap('Pausar');
-    await phone.tap('Salir');
-    await phone.tap('Salir de la ruta');
+    await phone.tapControl('Pausar');
+    await phone.tapControl('Salir');
+    await phone.tapControl('Salir de la ruta');
     await openPracticalExam(phone);
-    await phone.sees('La ruta 1 quedó interrumpida');
+    await phone.expectText('La ruta 1 quedó interrumpida');
     await startDrive(phone);
 
-    await phone.open();
+    await phone.launchApp();
     await openPracticalExam(phone);
     await driveRoute(phone, 1, { isExam: true });
     await expect(getFinalScore(phone)).toHaveText('95');
@@ -186,17 +186,17 @@ test.describe('the practical exam', () => {
 
   test('can be taken anew after it was ended early', async ({ phone }) => {
     await endAfterFailedRoute(phone);
-    await phone.sees('Examen reprobado');
-    await phone.tap('Volver');
-    await phone.tap('Examen práctico');
-    await phone.sees('Reprobado: 0 de 14 rutas');
-    await phone.tap('Comenzar examen');
-    await expect(phone.control('Comenzar ruta 1')).toBeVisible();
+    await phone.expectText('Examen reprobado');
+    await phone.tapControl('Volver');
+    await phone.tapControl('Examen práctico');
+    await phone.expectText('Reprobado: 0 de 14 rutas');
+    await phone.tapControl('Comenzar examen');
+    await expect(phone.getControl('Comenzar ruta 1')).toBeVisible();
   });
 
   test('downloads a report with the violations and the disclaimer', async ({ phone }) => {
     await endAfterFailedRoute(phone);
-    await phone.tap('Descargar PDF');
+    await phone.tapControl('Descargar PDF');
     const report = phone.page.frameLocator('#printed-document').locator('body');
     await expect(report).toContainText('Te saliste de la ruta');
     await expect(report).toContainText('herramienta educativa independiente');
@@ -205,7 +205,7 @@ test.describe('the practical exam', () => {
   test('says "Sin conexión" when its report is shared offline', async ({ phone }) => {
     await phone.setOffline(true);
     await endAfterFailedRoute(phone);
-    await phone.tap('Compartir');
-    await phone.sees('Sin conexión');
+    await phone.tapControl('Compartir');
+    await phone.expectText('Sin conexión');
   });
 });

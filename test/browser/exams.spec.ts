@@ -21,8 +21,8 @@ async function getServerRecords(account, kind) {
 
 /** The Exámenes tab shows the committed exam, so this also waits for the answers to be stored. */
 async function leaveExam(phone, answeredCount) {
-  await phone.tap('Salir');
-  await phone.sees(`Llevas ${answeredCount} de 35 preguntas`);
+  await phone.tapControl('Salir');
+  await phone.expectText(`Llevas ${answeredCount} de 35 preguntas`);
 }
 
 test.describe('the countdown', () => {
@@ -37,20 +37,20 @@ test.describe('the countdown', () => {
   test('acceptance 4: the exam submits itself after 45 minutes, with a score out of 38', async ({
     phone,
   }) => {
-    await phone.answer();
+    await phone.answerQuestion();
     await phone.page.clock.fastForward('41:00');
-    await expect(phone.control('Tiempo restante', 'timer')).toHaveAccessibleName(/ [1-4]:\d\d$/);
+    await expect(phone.getControl('Tiempo restante', 'timer')).toHaveAccessibleName(/ [1-4]:\d\d$/);
     await phone.page.clock.fastForward('04:00');
-    await phone.sees(/^[12] de 38 puntos$/);
-    await phone.sees('Se acabó el tiempo');
+    await phone.expectText(/^[12] de 38 puntos$/);
+    await phone.expectText('Se acabó el tiempo');
   });
 
   test('expiry replaces an open confirmation with the result', async ({ phone }) => {
-    await phone.tap('Revisar y entregar');
-    await phone.tap('Entregar ensayo');
+    await phone.tapControl('Revisar y entregar');
+    await phone.tapControl('Entregar ensayo');
     await phone.page.clock.fastForward('45:00');
-    await phone.sees('0 de 38 puntos');
-    await expect(phone.control('Sí, entregar')).toBeHidden();
+    await phone.expectText('0 de 38 puntos');
+    await expect(phone.getControl('Sí, entregar')).toBeHidden();
   });
 
   test('expiry on another screen submits the exam without interrupting that screen', async ({
@@ -60,10 +60,10 @@ test.describe('the countdown', () => {
     await phone.openChapter(1);
     await phone.page.clock.fastForward('45:00');
     await expect.poll(() => getServerRecords(account, 'examAttempt')).toHaveLength(1);
-    await expect(phone.control('Ver resultado')).toBeHidden();
-    await phone.tap('Volver');
-    await phone.tap('Ver resultado');
-    await phone.sees('0 de 38 puntos');
+    await expect(phone.getControl('Ver resultado')).toBeHidden();
+    await phone.tapControl('Volver');
+    await phone.tapControl('Ver resultado');
+    await phone.expectText('0 de 38 puntos');
   });
 
   test('expiry while the app is closed submits the exam exactly once', async ({ phone }) => {
@@ -71,11 +71,11 @@ test.describe('the countdown', () => {
     await leaveExam(phone, 2);
     await phone.page.goto('about:blank');
     await phone.page.clock.fastForward('02:00:00');
-    await phone.open();
-    await phone.sees('Entregamos tu ensayo tal como lo dejaste.');
+    await phone.launchApp();
+    await phone.expectText('Entregamos tu ensayo tal como lo dejaste.');
     await expect.poll(() => getServerRecords(account, 'examAttempt')).toHaveLength(1);
-    await phone.open();
-    await phone.synced();
+    await phone.launchApp();
+    await phone.waitForSync();
     expect(await getServerRecords(account, 'examAttempt')).toHaveLength(1);
     expect(await getServerRecords(account, 'answer')).toHaveLength(2);
   });
@@ -85,11 +85,13 @@ test.describe('the countdown', () => {
     await leaveExam(phone, 2);
     await phone.page.goto('about:blank');
     await phone.page.clock.fastForward('10:00');
-    await phone.open();
-    await phone.tap(/Continuar examen/);
+    await phone.launchApp();
+    await phone.tapControl(/Continuar examen/);
     await waitForQuestion(phone, 3);
-    await expect(phone.control('Tiempo restante', 'timer')).toHaveAccessibleName(/ 3[2-4]:\d\d$/);
-    await phone.tap('Anterior');
+    await expect(phone.getControl('Tiempo restante', 'timer')).toHaveAccessibleName(
+      / 3[2-4]:\d\d$/,
+    );
+    await phone.tapControl('Anterior');
     await expect(phone.page.getByRole('radio', { checked: true })).toHaveAccessibleName(
       question.options[question.correctIndex],
     );
@@ -108,7 +110,7 @@ test.describe('an open exam', () => {
     phone,
   }) => {
     async function getAppearanceAfterAnswer(isCorrect) {
-      await phone.answer(isCorrect);
+      await phone.answerQuestion(isCorrect);
       const optionStyles = await phone.page.getByRole('radio').evaluateAll((options) =>
         options.map((option) => {
           const { backgroundColor, borderColor } = getComputedStyle(option);
@@ -125,56 +127,56 @@ test.describe('an open exam', () => {
     expect(await getAppearanceAfterAnswer(true)).toEqual(await getAppearanceAfterAnswer(false));
     await expect(phone.page.getByTestId('feedback')).toHaveCount(0);
     await submitExam(phone);
-    await phone.sees('0 de 38 puntos');
+    await phone.expectText('0 de 38 puntos');
   });
 
   test('an answer reaches Mis errores and the server only on submission', async ({ phone }) => {
-    await phone.answer(false);
+    await phone.answerQuestion(false);
     await leaveExam(phone, 1);
-    await phone.open();
-    await phone.synced();
-    await phone.tab('Teoría');
-    await phone.sees('Ninguno pendiente');
+    await phone.launchApp();
+    await phone.waitForSync();
+    await phone.openTab('Teoría');
+    await phone.expectText('Ninguno pendiente');
     expect(await getServerRecords(account, 'answer')).toHaveLength(0);
 
-    await phone.tab('Exámenes');
-    await phone.tap('Continuar ensayo');
+    await phone.openTab('Exámenes');
+    await phone.tapControl('Continuar ensayo');
     await submitExam(phone);
-    await phone.tap('Salir');
-    await phone.tab('Teoría');
-    await phone.sees('1 por corregir');
+    await phone.tapControl('Salir');
+    await phone.openTab('Teoría');
+    await phone.expectText('1 por corregir');
     await expect.poll(() => getServerRecords(account, 'answer')).toHaveLength(1);
   });
 
   test('the overview tells answered from unanswered questions', async ({ phone }) => {
-    await phone.tap('Siguiente');
+    await phone.tapControl('Siguiente');
     await waitForQuestion(phone, 2);
-    await phone.answer();
-    await phone.tap('Revisar y entregar');
-    await expect(phone.control('Pregunta 2, respondida')).toBeVisible();
-    await expect(phone.control(/sin responder/)).toHaveCount(34);
+    await phone.answerQuestion();
+    await phone.tapControl('Revisar y entregar');
+    await expect(phone.getControl('Pregunta 2, respondida')).toBeVisible();
+    await expect(phone.getControl(/sin responder/)).toHaveCount(34);
   });
 
   test('three questions are marked ×2', async ({ phone }) => {
-    await phone.tap('Revisar y entregar');
-    await expect(phone.control(/vale 2 puntos/)).toHaveCount(3);
-    await phone.tap(/vale 2 puntos/);
-    await phone.sees('×2 · Vale 2 puntos');
+    await phone.tapControl('Revisar y entregar');
+    await expect(phone.getControl(/vale 2 puntos/)).toHaveCount(3);
+    await phone.tapControl(/vale 2 puntos/);
+    await phone.expectText('×2 · Vale 2 puntos');
   });
 
   test('cancelling the confirmation and going back returns to the question', async ({ phone }) => {
-    await phone.tap('Siguiente');
-    await phone.tap('Revisar y entregar');
-    await phone.tap('Entregar ensayo');
-    await phone.tap('Seguir revisando');
-    await phone.tap('Volver');
+    await phone.tapControl('Siguiente');
+    await phone.tapControl('Revisar y entregar');
+    await phone.tapControl('Entregar ensayo');
+    await phone.tapControl('Seguir revisando');
+    await phone.tapControl('Volver');
     await waitForQuestion(phone, 2);
   });
 
   test('one tap on the result drills its mistakes', async ({ phone }) => {
     const questions = await answerQuestions(phone, { isCorrect: (index) => index >= 2 });
     await submitExam(phone);
-    await phone.tap('Practicar mis errores');
+    await phone.tapControl('Practicar mis errores');
     const getSortedIds = (list) => list.map(({ id }) => id).sort();
     expect(getSortedIds(await phone.finishSession())).toEqual(getSortedIds(questions.slice(0, 2)));
   });
@@ -191,41 +193,41 @@ test.describe('the free ensayo', () => {
     const questions = await completeExam(phone, { count: 3, isCorrect: () => false });
     const question = questions.find(({ concept }) => !concept.topic.chapter.free);
     await phone
-      .control(/Incorrecta/)
+      .getControl(/Incorrecta/)
       .filter({ hasText: question.concept.title })
       .first()
       .click();
-    await phone.sees(question.explanation);
+    await phone.expectText(question.explanation);
   });
 
   test('it is not consumed by a submission with no answers', async ({ phone }) => {
     await completeExam(phone, { count: 0 });
-    await phone.tap('Listo');
-    await phone.tap('Rendir un ensayo');
-    await phone.sees('Este es tu ensayo gratis');
+    await phone.tapControl('Listo');
+    await phone.tapControl('Rendir un ensayo');
+    await phone.expectText('Este es tu ensayo gratis');
   });
 
   test('it is consumed by a submission with one answer', async ({ phone }) => {
     await completeExam(phone, { count: 1 });
-    await phone.tap('Salir');
-    await phone.tap('Más ensayos con Premium');
-    await expect(phone.control('Restaurar')).toBeVisible();
+    await phone.tapControl('Salir');
+    await phone.tapControl('Más ensayos con Premium');
+    await expect(phone.getControl('Restaurar')).toBeVisible();
   });
 
   test('its start screen locks once another device has consumed it', async ({
     phone,
     newPhone,
   }) => {
-    await phone.tab('Exámenes');
-    await phone.tap('Rendir un ensayo');
+    await phone.openTab('Exámenes');
+    await phone.tapControl('Rendir un ensayo');
     await phone.setOffline(true);
     const otherPhone = await newPhone();
     await otherPhone.signIn(account);
     await completeExam(otherPhone, { count: 1 });
     await expect.poll(() => getServerRecords(account, 'examAttempt')).toHaveLength(1);
     await phone.setOffline(false);
-    await phone.sees('Ya usaste tu ensayo gratis');
-    await expect(phone.control('Comenzar ensayo')).toBeHidden();
+    await phone.expectText('Ya usaste tu ensayo gratis');
+    await expect(phone.getControl('Comenzar ensayo')).toBeHidden();
   });
 });
 
@@ -241,19 +243,19 @@ test.describe('the Final Exam', () => {
       .passExam('mock')
       .passExam('mock');
     await signInNewAccount(phone, stack, { premium: true, history: history.records });
-    await phone.tab('Exámenes');
-    await phone.tap('Examen Final');
-    await phone.sees('Cumples 4 de sus 5 requisitos.');
-    await phone.tap('1 ensayo aprobado más');
-    await expect(phone.control('Comenzar ensayo')).toBeVisible();
+    await phone.openTab('Exámenes');
+    await phone.tapControl('Examen Final');
+    await phone.expectText('Cumples 4 de sus 5 requisitos.');
+    await phone.tapControl('1 ensayo aprobado más');
+    await expect(phone.getControl('Comenzar ensayo')).toBeVisible();
   });
 
   test('a pass leads to a certificate with its score', async ({ phone, stack }) => {
     await signInNewAccount(phone, stack, { premium: true, history: readyForFinal(course).records });
     await completeExam(phone, { kind: 'final' });
-    await phone.tap('Ver certificado');
-    await phone.sees('Certificado de preparación');
-    await phone.sees('38 de 38 puntos');
+    await phone.tapControl('Ver certificado');
+    await phone.expectText('Certificado de preparación');
+    await phone.expectText('38 de 38 puntos');
   });
 });
 
@@ -271,8 +273,8 @@ test.describe('the certificate', () => {
   }
 
   async function openCertificate(phone) {
-    await phone.tab('Exámenes');
-    await phone.tap('Tu certificado');
+    await phone.openTab('Exámenes');
+    await phone.tapControl('Tu certificado');
   }
 
   test.beforeEach(async ({ phone, stack }) => {
@@ -285,7 +287,7 @@ test.describe('the certificate', () => {
   test('acceptance 11: Download prints the date and score, and Share opens the share sheet', async ({
     phone,
   }) => {
-    await phone.tap('Descargar PDF');
+    await phone.tapControl('Descargar PDF');
     for (const text of [
       '20 de noviembre de 2026',
       '37 de 38 puntos',
@@ -293,7 +295,7 @@ test.describe('the certificate', () => {
     ]) {
       await expect(getPrintedBody(phone)).toContainText(text);
     }
-    await phone.tap('Compartir');
+    await phone.tapControl('Compartir');
     await expect
       .poll(() => phone.page.evaluate('systemCalls'))
       .toEqual(['print', 'share certificado-pista-b-2026-11-20.html']);
@@ -301,25 +303,25 @@ test.describe('the certificate', () => {
 
   test('markup in the typed name is printed as text', async ({ phone }) => {
     const name = `<b>Ñandú</b> O'Higgins & "Co"`;
-    await phone.type('Tu nombre (opcional)', name);
-    await phone.tap('Descargar PDF');
+    await phone.fillField('Tu nombre (opcional)', name);
+    await phone.tapControl('Descargar PDF');
     await expect(getPrintedBody(phone)).toContainText(name);
   });
 
   test('the typed name is kept after a restart', async ({ phone }) => {
-    await phone.type('Tu nombre (opcional)', 'Javiera Muñoz');
-    await phone.tap('Volver');
+    await phone.fillField('Tu nombre (opcional)', 'Javiera Muñoz');
+    await phone.tapControl('Volver');
     await expect.poll(() => getServerRecords(account, 'preference')).toHaveLength(1);
-    await phone.open();
+    await phone.launchApp();
     await openCertificate(phone);
-    await phone.sees('Javiera Muñoz');
+    await phone.expectText('Javiera Muñoz');
   });
 
   test('offline, Share says "Sin conexión" and only Download works', async ({ phone }) => {
     await phone.setOffline(true);
-    await phone.tap('Compartir');
-    await phone.sees('Sin conexión');
-    await phone.tap('Descargar PDF');
+    await phone.tapControl('Compartir');
+    await phone.expectText('Sin conexión');
+    await phone.tapControl('Descargar PDF');
     await expect.poll(() => phone.page.evaluate('systemCalls')).toEqual(['print']);
   });
 });

@@ -7,7 +7,7 @@ test.beforeEach(async ({ phone, stack }) => {
   account = await stack.newAccount({ history: history.records });
   await phone.signIn(account);
   await phone.openChapter(2);
-  await phone.sees('Pista B Premium');
+  await phone.expectText('Pista B Premium');
 });
 
 test('acceptance 10: Restore on another device removes every lock and keeps the progress', async ({
@@ -15,56 +15,56 @@ test('acceptance 10: Restore on another device removes every lock and keeps the 
   newPhone,
 }) => {
   const otherPhone = await newPhone();
-  const padlocks = otherPhone.control('Requiere Premium', 'img');
+  const padlocks = otherPhone.getControl('Requiere Premium', 'img');
   await otherPhone.signIn(account);
-  await otherPhone.tab('Teoría');
+  await otherPhone.openTab('Teoría');
   await expect(padlocks).toHaveCount(8);
   await otherPhone.openChapter(2);
 
-  await phone.tap('Comprar por $9.990');
-  await phone.tap('Pagar');
-  await phone.sees('Ya tienes Premium');
+  await phone.tapControl('Comprar por $9.990');
+  await phone.tapControl('Pagar');
+  await phone.expectText('Ya tienes Premium');
 
-  await otherPhone.tap('Restaurar compra');
-  await otherPhone.tap('Seguir estudiando');
+  await otherPhone.tapControl('Restaurar compra');
+  await otherPhone.tapControl('Seguir estudiando');
   for (const tabName of ['Inicio', 'Práctica', 'Exámenes', 'Progreso', 'Teoría']) {
-    await otherPhone.tab(tabName);
+    await otherPhone.openTab(tabName);
     await expect(padlocks).toHaveCount(0);
   }
-  await expect(otherPhone.control(course.chapter(1).title)).toContainText('100%');
+  await expect(otherPhone.getControl(course.chapter(1).title)).toContainText('100%');
 });
 
 test('a cancelled purchase leaves the Paywall unchanged', async ({ phone }) => {
-  await phone.tap('Comprar');
-  await phone.tap('Cancelar');
-  await expect(phone.control('Comprar')).toBeEnabled();
+  await phone.tapControl('Comprar');
+  await phone.tapControl('Cancelar');
+  await expect(phone.getControl('Comprar')).toBeEnabled();
   await expect(phone.page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a pending purchase shows "Procesando" and cannot be bought again', async ({ phone }) => {
-  await phone.tap('Comprar');
-  await phone.tap('Dejar pendiente');
-  await phone.sees('Procesando');
-  await expect(phone.control('Comprar')).toBeHidden();
+  await phone.tapControl('Comprar');
+  await phone.tapControl('Dejar pendiente');
+  await phone.expectText('Procesando');
+  await expect(phone.getControl('Comprar')).toBeHidden();
 });
 
 test('a receipt that cannot reach the server is delivered on reconnect', async ({ phone }) => {
-  await phone.tap('Comprar');
-  await phone.sees('Tienda de prueba');
+  await phone.tapControl('Comprar');
+  await phone.expectText('Tienda de prueba');
   await phone.setOffline(true);
-  await phone.tap('Pagar');
-  await phone.sees('Procesando');
+  await phone.tapControl('Pagar');
+  await phone.expectText('Procesando');
   await phone.setOffline(false);
-  await phone.sees('Ya tienes Premium');
+  await phone.expectText('Ya tienes Premium');
 });
 
 test('Restore without a purchase says so', async ({ phone }) => {
-  await phone.tap('Restaurar compra');
-  await phone.sees('No hay compras en esta cuenta');
+  await phone.tapControl('Restaurar compra');
+  await phone.expectText('No hay compras en esta cuenta');
 });
 
 test('buying offline shows "Sin conexión"', async ({ phone }) => {
   await phone.setOffline(true);
-  await phone.tap('Comprar');
-  await phone.sees('Sin conexión');
+  await phone.tapControl('Comprar');
+  await phone.expectText('Sin conexión');
 });

@@ -57,33 +57,33 @@ test('acceptance 6: a free learner who starts a second reaction attempt gets the
 }) => {
   await signIn({ stack, phone });
   await openPsychoTest(phone, 'reaction');
-  await phone.sees('Este es tu intento gratis.');
+  await phone.expectText('Este es tu intento gratis.');
   await passPsychoTest(phone, 'reaction');
 
-  await phone.tap('Intentar de nuevo');
+  await phone.tapControl('Intentar de nuevo');
 
-  await phone.sees('Pista B Premium');
+  await phone.expectText('Pista B Premium');
 });
 
 test('the hub locks only the test whose free attempt is used', async ({ stack, phone }) => {
   await signIn({ stack, phone }, { history: [createReactionRecord(350)] });
   await openPsychoTest(phone, 'reaction');
-  await phone.sees('Pista B Premium');
+  await phone.expectText('Pista B Premium');
 
-  await phone.tap('Salir');
-  await phone.tap('Punteado');
+  await phone.tapControl('Salir');
+  await phone.tapControl('Punteado');
 
-  await phone.sees('Este es tu intento gratis.');
+  await phone.expectText('Este es tu intento gratis.');
 });
 
 test('a locked test still shows its result beside the pass mark', async ({ stack, phone }) => {
   await signIn({ stack, phone }, { history: [createReactionRecord(350)] });
   await openPsychoHub(phone);
 
-  await phone.tap('Ver resultado');
+  await phone.tapControl('Ver resultado');
 
   await expect(getIndicator(phone, 'meanMs')).toHaveText('350 ms');
-  await phone.sees('Marca: máx. 430 ms');
+  await phone.expectText('Marca: máx. 430 ms');
 });
 
 test('the hub shows the attempt count and the best result', async ({ stack, phone }) => {
@@ -107,7 +107,7 @@ test('the history chart lists attempts from oldest to newest', async ({ stack, p
 
   await openPsychoTest(phone, 'reaction');
 
-  await expect(phone.control(/por intento: 480 ms; 310 ms; 390 ms$/, 'img')).toBeVisible();
+  await expect(phone.getControl(/por intento: 480 ms; 310 ms; 390 ms$/, 'img')).toBeVisible();
 });
 
 test('a false start is an error and stays out of the mean', async ({ stack, phone }) => {
@@ -131,7 +131,7 @@ test('touching each hole where it is drawn scores 45 hits', async ({ stack, phon
 
   await expect(getIndicator(phone, 'hits')).toHaveText('45');
   await expect(getIndicator(phone, 'contactMs')).toHaveText('9 s');
-  await phone.sees(/^Cumple la marca/);
+  await phone.expectText(/^Cumple la marca/);
 });
 
 test('a pointer trial with no input ends below the pass mark', async ({ stack, phone }) => {
@@ -143,7 +143,7 @@ test('a pointer trial with no input ends below the pass mark', async ({ stack, p
   await advanceClock(phone.page, 30_000);
   await waitForResult(phone);
 
-  await phone.sees('No cumple la marca');
+  await phone.expectText('No cumple la marca');
 });
 
 test('two thumbs cover the lever track, and one excursion is one error', async ({
@@ -163,11 +163,11 @@ test('two thumbs cover the lever track, and one excursion is one error', async (
 
   await expect(getIndicator(phone, 'covered')).toHaveText('100%');
   await expect(getIndicator(phone, 'errors')).toHaveText('1');
-  await phone.sees(/^Cumple la marca/);
+  await phone.expectText(/^Cumple la marca/);
 });
 
 const INTERRUPTIONS = {
-  leaving: (phone) => phone.tap('Salir'),
+  leaving: (phone) => phone.tapControl('Salir'),
   async backgrounding({ page }) {
     await setVisibility(page, 'hidden');
     await advanceClock(page, 60_000);
@@ -184,11 +184,11 @@ for (const [name, interruptTrial] of Object.entries(INTERRUPTIONS)) {
 
     await interruptTrial(phone);
 
-    await phone.sees('Test interrumpido');
+    await phone.expectText('Test interrumpido');
     await phone.page.clock.resume();
-    await phone.open();
+    await phone.launchApp();
     await openPsychoTest(phone, 'reaction');
-    await phone.sees('Este es tu intento gratis.');
+    await phone.expectText('Este es tu intento gratis.');
   });
 }
 
@@ -197,13 +197,13 @@ test('a result stored offline survives a restart and then syncs', async ({ stack
   await phone.page.route('**/api/**', (route) => route.abort());
   await openPsychoTest(phone, 'reaction');
   await passPsychoTest(phone, 'reaction');
-  await phone.open();
-  await phone.sees(/^Sin conexión · \d+ cambios? por enviar/);
+  await phone.launchApp();
+  await phone.expectText(/^Sin conexión · \d+ cambios? por enviar/);
   expect(await fetchServerAttempts(account)).toEqual([]);
 
   await phone.page.unroute('**/api/**');
   await setVisibility(phone.page, 'visible');
-  await phone.synced();
+  await phone.waitForSync();
 
   expect(await fetchServerAttempts(account)).toMatchObject([
     { test: 'reaction', hits: 10, errors: 0, accuracy: 1 },

@@ -18,48 +18,48 @@ async function swipeHorizontally(page, fromX, toX) {
 test.beforeEach(async ({ phone, stack }) => {
   await phone.signIn(await stack.newAccount());
   await phone.openChapter(1);
-  await phone.tap('Leer');
-  await phone.sees(reading[0].title);
+  await phone.tapControl('Leer');
+  await phone.expectText(reading[0].title);
 });
 
 test('a swipe turns the page in either direction', async ({ phone }) => {
   await swipeHorizontally(phone.page, 320, 100);
-  await phone.sees(reading[1].title);
+  await phone.expectText(reading[1].title);
   await swipeHorizontally(phone.page, 100, 320);
-  await phone.sees(reading[0].title);
+  await phone.expectText(reading[0].title);
 });
 
 test('the reader reopens on the last page viewed', async ({ phone }) => {
-  await phone.tap('Siguiente');
-  await phone.tap('Siguiente');
-  await phone.tap('Anterior');
-  await phone.tap('Volver');
-  await phone.tap('Leer');
-  await phone.sees(`Pág. 2 de ${reading.length}`);
+  await phone.tapControl('Siguiente');
+  await phone.tapControl('Siguiente');
+  await phone.tapControl('Anterior');
+  await phone.tapControl('Volver');
+  await phone.tapControl('Leer');
+  await phone.expectText(`Pág. 2 de ${reading.length}`);
 });
 
 test("a topic's last page offers a session on that topic", async ({ phone }) => {
   const topic = topics.at(-1);
-  await phone.tap('Índice');
-  await phone.tap(topic.reading[0].title);
+  await phone.tapControl('Índice');
+  await phone.tapControl(topic.reading[0].title);
   await phone.finishReading();
-  await phone.tap('Practicar este tema');
-  expect((await phone.question()).concept.topicId).toBe(topic.id);
+  await phone.tapControl('Practicar este tema');
+  expect((await phone.getQuestion()).concept.topicId).toBe(topic.id);
 });
 
 test('a picture can be enlarged', async ({ phone }) => {
-  const inlineBounds = await phone.control('Ampliar imagen').first().boundingBox();
-  await phone.tap('Ampliar imagen');
-  await phone.tap('Acercar');
+  const inlineBounds = await phone.getControl('Ampliar imagen').first().boundingBox();
+  await phone.tapControl('Ampliar imagen');
+  await phone.tapControl('Acercar');
   const enlargedBounds = await phone.page.getByRole('dialog').getByRole('img').boundingBox();
   expect(enlargedBounds.width).toBeGreaterThan(inlineBounds.width * 2);
 });
 
 test.describe('search', () => {
-  test.beforeEach(({ phone }) => phone.tap('Buscar'));
+  test.beforeEach(({ phone }) => phone.tapControl('Buscar'));
 
   test('finds concepts, pages and signs, ignoring case and accents', async ({ phone }) => {
-    await phone.type('Buscar en el curso', ' SEMAFORO ');
+    await phone.fillField('Buscar en el curso', ' SEMAFORO ');
     await expect(phone.page.getByRole('heading')).toHaveText([
       /^Conceptos/,
       /^Páginas/,
@@ -69,13 +69,13 @@ test.describe('search', () => {
 
   test('shows only the title of a locked concept, which opens the Paywall', async ({ phone }) => {
     const { title } = course.chapter(6).concepts[0];
-    await phone.type('Buscar en el curso', title);
-    await phone.tap(`${title} Requiere Premium`);
-    await phone.sees('Pista B Premium');
+    await phone.fillField('Buscar en el curso', title);
+    await phone.tapControl(`${title} Requiere Premium`);
+    await phone.expectText('Pista B Premium');
   });
 
   test('shows an empty state when nothing matches', async ({ phone }) => {
-    await phone.type('Buscar en el curso', 'zzzz');
-    await phone.sees('Sin resultados');
+    await phone.fillField('Buscar en el curso', 'zzzz');
+    await phone.expectText('Sin resultados');
   });
 });

@@ -13,13 +13,13 @@ async function openTutor(phone, stack, { wheelCount }) {
   }
   const account = await stack.newAccount({ premium: true, history: history.records });
   await phone.signIn(account);
-  await phone.tap('Tutor con IA');
+  await phone.tapControl('Tutor con IA');
   return account;
 }
 
 const getNotes = (phone) => phone.page.getByRole('article');
 
-const expectWheelCount = (phone, count) => phone.sees(new RegExp(`^${count} ruedas?$`));
+const expectWheelCount = (phone, count) => phone.expectText(new RegExp(`^${count} ruedas?$`));
 
 const interceptNextRequest = (phone, handler) => phone.page.route(TUTOR_URL, handler, { times: 1 });
 
@@ -37,7 +37,7 @@ const dropNextResponse = (phone) =>
 
 async function tapAndGetRequestBody(phone, controlName) {
   const request = phone.page.waitForRequest(TUTOR_URL);
-  await phone.tap(controlName);
+  await phone.tapControl(controlName);
   return (await request).postDataJSON();
 }
 
@@ -46,7 +46,7 @@ test('a request spends one wheel and shows a note attributed to an AI', async ({
   stack,
 }) => {
   await openTutor(phone, stack, { wheelCount: 2 });
-  await phone.tap(concept.title);
+  await phone.tapControl(concept.title);
   await expect(getNotes(phone)).toContainText(concept.rule);
   await expect(getNotes(phone)).toContainText('lo escribió una IA');
   await expectWheelCount(phone, 1);
@@ -65,10 +65,10 @@ test("a request sends the learner's wrong answers", async ({ phone, stack }) => 
 test("a note links to the concept's page", async ({ phone, stack }) => {
   const page = concept.topic.chapter.reading[correctQuestion.reviewPage - 1];
   await openTutor(phone, stack, { wheelCount: 1 });
-  await phone.tap(concept.title);
+  await phone.tapControl(concept.title);
   await expect(getNotes(phone)).toBeVisible();
-  await phone.tap(`Repasar pág. ${page.number}`, 'link');
-  await expect(phone.control(page.title, 'heading')).toBeVisible();
+  await phone.tapControl(`Repasar pág. ${page.number}`, 'link');
+  await expect(phone.getControl(page.title, 'heading')).toBeVisible();
 });
 
 test('markup in a note is shown as plain text', async ({ phone, stack }) => {
@@ -79,35 +79,35 @@ test('markup in a note is shown as plain text', async ({ phone, stack }) => {
     json.note.data.body = body;
     await route.fulfill({ json });
   });
-  await phone.tap(concept.title);
+  await phone.tapControl(concept.title);
   await expect(getNotes(phone)).toContainText(body);
 });
 
 test('a second request adds a note and spends another wheel', async ({ phone, stack }) => {
   await openTutor(phone, stack, { wheelCount: 2 });
-  await phone.tap(concept.title);
-  await phone.tap('Pedir otra');
+  await phone.tapControl(concept.title);
+  await phone.tapControl('Pedir otra');
   await expectWheelCount(phone, 0);
   await expect(getNotes(phone)).toHaveCount(2);
 });
 
 test('a note is readable after a restart with no connection', async ({ phone, stack }) => {
   await openTutor(phone, stack, { wheelCount: 1 });
-  await phone.tap(concept.title);
+  await phone.tapControl(concept.title);
   await expect(getNotes(phone)).toBeVisible();
   await phone.page.route('**/api/**', (route) => route.abort());
-  await phone.open();
-  await phone.tap('Tutor con IA');
-  await phone.tab('Guardadas');
-  await phone.tap(concept.title);
+  await phone.launchApp();
+  await phone.tapControl('Tutor con IA');
+  await phone.openTab('Guardadas');
+  await phone.tapControl(concept.title);
   await expect(getNotes(phone)).toContainText(concept.rule);
 });
 
 test('an offline request shows "Sin conexión" and costs nothing', async ({ phone, stack }) => {
   await openTutor(phone, stack, { wheelCount: 1 });
   await phone.setOffline(true);
-  await phone.tap(concept.title);
-  await phone.sees('Sin conexión');
+  await phone.tapControl(concept.title);
+  await phone.expectText('Sin conexión');
   await expectWheelCount(phone, 1);
 });
 
@@ -115,14 +115,14 @@ test('a wheel earned offline can be spent on reconnect', async ({ phone, stack }
   await phone.signIn(await stack.newAccount({ premium: true }));
   await phone.page.route('**/api/**', (route) => route.abort());
   await phone.openChapter(1);
-  await phone.tap('Comenzar sesión');
+  await phone.tapControl('Comenzar sesión');
   const [question] = await phone.finishSession((index) => index > 0);
-  await phone.open();
-  await phone.tap('Tutor con IA');
+  await phone.launchApp();
+  await phone.tapControl('Tutor con IA');
   await expectWheelCount(phone, 1);
 
   await phone.page.unrouteAll();
-  await phone.tap(question.concept.title);
+  await phone.tapControl(question.concept.title);
   await expect(getNotes(phone)).toBeVisible();
   await expectWheelCount(phone, 0);
 });
@@ -139,8 +139,8 @@ test('a retry after a restart reuses its requestId', async ({ phone, stack }) =>
   await openTutor(phone, stack, { wheelCount: 1 });
   await interceptNextRequest(phone, (route) => route.abort());
   const firstRequest = await tapAndGetRequestBody(phone, concept.title);
-  await phone.open();
-  await phone.tap('Tutor con IA');
+  await phone.launchApp();
+  await phone.tapControl('Tutor con IA');
   const retryRequest = await tapAndGetRequestBody(phone, concept.title);
   expect(retryRequest.requestId).toBe(firstRequest.requestId);
 });
@@ -148,11 +148,11 @@ test('a retry after a restart reuses its requestId', async ({ phone, stack }) =>
 test('a retry after a lost response is not charged twice', async ({ phone, stack }) => {
   await openTutor(phone, stack, { wheelCount: 2 });
   await dropNextResponse(phone);
-  await phone.tap(concept.title);
-  await phone.tap('Reintentar');
-  await expect(phone.control('Pedir otra')).toBeVisible();
-  await phone.open();
-  await phone.synced();
+  await phone.tapControl(concept.title);
+  await phone.tapControl('Reintentar');
+  await expect(phone.getControl('Pedir otra')).toBeVisible();
+  await phone.launchApp();
+  await phone.waitForSync();
   await expectWheelCount(phone, 1);
 });
 
@@ -163,9 +163,9 @@ test('a wheel spent on another device shows the 409 notice', async ({ phone, sta
     conceptId: course.concepts[1].id,
     wrongAnswers: [],
   });
-  await phone.tap(concept.title);
-  await phone.sees('No te quedan ruedas');
-  await expect(phone.control('Practicar y ganar una rueda')).toBeVisible();
+  await phone.tapControl(concept.title);
+  await phone.expectText('No te quedan ruedas');
+  await expect(phone.getControl('Practicar y ganar una rueda')).toBeVisible();
 });
 
 for (const [status, code, expectedTitle] of [
@@ -175,7 +175,7 @@ for (const [status, code, expectedTitle] of [
   test(`a ${status} response shows its notice`, async ({ phone, stack }) => {
     await openTutor(phone, stack, { wheelCount: 1 });
     await rejectNextRequest(phone, status, code);
-    await phone.tap(concept.title);
+    await phone.tapControl(concept.title);
     await expect(phone.page.getByRole('alert')).toContainText(expectedTitle);
   });
 }

@@ -29,22 +29,22 @@ export const getRoute = (routeId) => course.routes.find(({ id }) => id === route
 
 /** From any tab to the route's briefing. */
 export async function openRoute(phone, routeId) {
-  await phone.tab('Práctica');
-  await phone.tap(getRoute(routeId).title);
+  await phone.openTab('Práctica');
+  await phone.tapControl(getRoute(routeId).title);
 }
 
 /** Waits for the player's frame loop to start, and gives it its first timestamp. */
 async function waitForPlayer(phone) {
-  await expect(phone.control('Acelerar')).toBeVisible();
+  await expect(phone.getControl('Acelerar')).toBeVisible();
   await phone.page.evaluate(() => globalThis.pageDriver.runFrame(0));
 }
 
 /** Taps "Comenzar ruta". From then on the drive's time passes only through this module. */
 export async function startDrive(phone) {
-  await expect(phone.control('Comenzar ruta')).toBeVisible();
+  await expect(phone.getControl('Comenzar ruta')).toBeVisible();
   await phone.page.evaluate(installPageDriver, KEY_CODES);
   await phone.page.evaluate(() => globalThis.pageDriver.holdFrames());
-  await phone.tap('Comenzar ruta');
+  await phone.tapControl('Comenzar ruta');
   await waitForPlayer(phone);
 }
 
@@ -74,7 +74,7 @@ export async function playWithTouches(phone, decisions) {
   const session = await phone.page.context().newCDPSession(phone.page);
   const touchPoints = {};
   for (const [id, [control, name]] of Object.entries(BUTTON_NAMES).entries()) {
-    const { x, y, width, height } = await phone.control(name).boundingBox();
+    const { x, y, width, height } = await phone.getControl(name).boundingBox();
     touchPoints[control] = { id, x: x + width / 2, y: y + height / 2 };
   }
   const dispatchTouches = (type, controls) =>
@@ -117,8 +117,8 @@ export async function driveRoute(
   await startDrive(phone);
   await play(phone, firstLeg);
   for (const leg of laterLegs) {
-    await phone.answer();
-    await phone.tap('Seguir manejando');
+    await phone.answerQuestion();
+    await phone.tapControl('Seguir manejando');
     await waitForPlayer(phone);
     await play(phone, leg);
   }
@@ -128,15 +128,15 @@ export async function driveRoute(
 
 /** From a route's result, answers its closing quiz and returns to the result. */
 export async function answerClosingQuiz(phone, routeId) {
-  await phone.tap('Responder');
+  await phone.tapControl('Responder');
   for (const questionId of getRoute(routeId).quizQuestionIds) {
-    expect((await phone.answer()).id).toBe(questionId);
-    await phone.next();
+    expect((await phone.answerQuestion()).id).toBe(questionId);
+    await phone.showNextQuestion();
   }
 }
 
 /** From the practical exam's opening screen to its report. */
 export async function passPracticalExam(phone) {
-  await phone.tap('Comenzar examen');
+  await phone.tapControl('Comenzar examen');
   for (const { id } of course.routes) await driveRoute(phone, id, { isExam: true });
 }

@@ -7,12 +7,12 @@ const START_LABELS = {
 
 /** `questionNumber` counts from 1. */
 export const waitForQuestion = (phone, questionNumber) =>
-  phone.sees(new RegExp(`^${questionNumber} de ${EXAM_QUESTION_COUNT}$`));
+  phone.expectText(new RegExp(`^${questionNumber} de ${EXAM_QUESTION_COUNT}$`));
 
 /** From any tab to the first question. */
 export async function startExam(phone, kind = 'mock') {
-  await phone.tab('Exámenes');
-  for (const label of START_LABELS[kind]) await phone.tap(label);
+  await phone.openTab('Exámenes');
+  for (const label of START_LABELS[kind]) await phone.tapControl(label);
   await waitForQuestion(phone, 1);
 }
 
@@ -26,19 +26,19 @@ export async function answerQuestions(
 ) {
   const questions = [];
   for (let index = 0; index < count; index++) {
-    if (index > 0) await phone.tap('Siguiente');
+    if (index > 0) await phone.tapControl('Siguiente');
     await waitForQuestion(phone, index + 1);
-    questions.push(await phone.answer(isCorrect(index)));
+    questions.push(await phone.answerQuestion(isCorrect(index)));
   }
   return questions;
 }
 
 /** From any question to the result screen. */
 export async function submitExam(phone) {
-  await phone.tap('Revisar y entregar');
-  await phone.tap('Entregar');
-  await phone.tap('Sí, entregar');
-  await phone.sees(/^Resultado del/);
+  await phone.tapControl('Revisar y entregar');
+  await phone.tapControl('Entregar');
+  await phone.tapControl('Sí, entregar');
+  await phone.expectText(/^Resultado del/);
 }
 
 /** From any tab to the result screen. Returns the answered questions. */

@@ -1,124 +1,121 @@
 import { expect } from '@playwright/test';
+import { createNamePattern } from './control-name';
 import { bundle, course } from './course';
 
-const startingWith = (words) =>
-  new RegExp(`^(\\d+ )?${words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(?![\\wáéíóúñ])`);
-
-/** Uses the app in a page as a learner would: by what is in sight. */
+/** A page object that drives the app through accessible roles and visible text. */
 export class Phone {
   constructor(page, url) {
     this.page = page;
     this.url = url;
   }
 
-  /** A control whose name starts with these words, or matches this pattern. */
-  control(name, role = 'button') {
-    return this.page.getByRole(role, {
-      name: typeof name === 'string' ? startingWith(name) : name,
-    });
+  /** `name` is a prefix of the accessible name, or a RegExp. */
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name: createNamePattern(name) });
   }
 
-  /** Screens beneath the top one stay in the page, hidden from screen readers. */
-  inSight(locator) {
+  /** Excludes the screens below the top one, which stay in the DOM under `aria-hidden`. */
+  filterVisible(locator) {
     return locator.and(this.page.locator(':not([aria-hidden="true"] *)'));
   }
 
-  text(words) {
-    return this.inSight(this.page.getByText(words));
+  getText(text) {
+    return this.filterVisible(this.page.getByText(text));
   }
 
-  tap(name, role) {
-    return this.control(name, role).first().click();
+  tapControl(name, role) {
+    return this.getControl(name, role).first().click();
   }
 
-  tab(name) {
-    return this.tap(name, 'tab');
+  openTab(name) {
+    return this.tapControl(name, 'tab');
   }
 
-  sees(words) {
-    return expect(this.text(words).first()).toBeVisible();
+  expectText(text) {
+    return expect(this.getText(text).first()).toBeVisible();
   }
 
-  /** Also stands for a kill: the page starts again from what it stored. */
-  open() {
+  /** On a running app this simulates a kill, since the page restarts from its stored data. */
+  launchApp() {
     return this.page.goto(this.url);
   }
 
-  type(label, value) {
-    return this.inSight(this.page.getByLabel(label, { exact: true })).fill(value);
+  fillField(label, value) {
+    return this.filterVisible(this.page.getByLabel(label, { exact: true })).fill(value);
   }
 
   async register({ email, password }) {
-    if (this.page.url() === 'about:blank') await this.open();
-    await this.tap('Crear cuenta gratis');
-    await this.type('Correo', email);
-    await this.type('Contraseña', password);
-    await this.tap('Crear cuenta');
+    if (this.page.url() === 'about:blank') await this.launchApp();
+    await this.tapControl('Crear cuenta gratis');
+    await this.fillField('Correo', email);
+    await this.fillField('Contraseña', password);
+    await this.tapControl('Crear cuenta');
   }
 
   async signIn({ email, password }) {
-    if (this.page.url() === 'about:blank') await this.open();
-    await this.tap('Ya tengo cuenta');
-    await this.type('Correo', email);
-    await this.type('Contraseña', password);
-    await this.tap('Entrar');
-    await this.synced();
+    if (this.page.url() === 'about:blank') await this.launchApp();
+    await this.tapControl('Ya tengo cuenta');
+    await this.fillField('Correo', email);
+    await this.fillField('Contraseña', password);
+    await this.tapControl('Entrar');
+    await this.waitForSync();
   }
 
   async signOut() {
-    await this.tap('Ajustes');
-    await this.tap('Cerrar sesión');
-    await this.tap('Sí, cerrar sesión');
+    await this.tapControl('Ajustes');
+    await this.tapControl('Cerrar sesión');
+    await this.tapControl('Sí, cerrar sesión');
   }
 
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
   }
 
-  /** Waits on Home. */
-  synced() {
-    return this.text('Avance respaldado').waitFor({ timeout: 180_000 });
+  /** Requires Home to be the visible screen. */
+  waitForSync() {
+    return this.getText('Avance respaldado').waitFor({ timeout: 180_000 });
   }
 
-  /** The bank's question that is on screen. */
-  async question() {
-    const text = await this.inSight(this.page.getByTestId('question')).textContent();
-    const shown = await this.page.getByRole('radio').allTextContents();
-    const isShown = (option) => shown.some((label) => label.slice(1) === option);
+  /** Returns the course's record of the question on screen. */
+  async getQuestion() {
+    const text = await this.filterVisible(this.page.getByTestId('question')).textContent();
+    const optionLabels = await this.page.getByRole('radio').allTextContents();
+    const isShown = (option) => optionLabels.some((label) => label.slice(1) === option);
     return course.question(
       bundle.questions.find((q) => q.text === text && q.options.every(isShown)).id,
     );
   }
 
-  /** Picks the right option, or a wrong one, and returns the question. */
-  async answer(right = true) {
-    const question = await this.question();
-    const index = (question.correctIndex + (right ? 0 : 1)) % question.options.length;
+  /** Returns the answered question. */
+  async answerQuestion(isCorrect = true) {
+    const question = await this.getQuestion();
+    const index = (question.correctIndex + (isCorrect ? 0 : 1)) % question.options.length;
     await this.page.getByRole('radio', { name: question.options[index], exact: true }).click();
     return question;
   }
 
-  async next() {
-    await this.control(/^Continuar$/).click();
-    await expect(this.inSight(this.page.getByTestId('feedback'))).toBeHidden();
+  async showNextQuestion() {
+    await this.getControl(/^Continuar$/).click();
+    await expect(this.filterVisible(this.page.getByTestId('feedback'))).toBeHidden();
   }
 
-  /** Answers up to the summary, and returns the questions that were asked. */
-  async finishSession(isRight = () => true) {
-    const asked = [];
-    while (!(await this.text('Sesión completada').isVisible())) {
-      asked.push(await this.answer(isRight(asked.length)));
-      await this.next();
+  /** Answers until the summary and returns the questions. `isCorrect` receives their index. */
+  async finishSession(isCorrect = () => true) {
+    const questions = [];
+    while (!(await this.getText('Sesión completada').isVisible())) {
+      questions.push(await this.answerQuestion(isCorrect(questions.length)));
+      await this.showNextQuestion();
     }
-    return asked;
+    return questions;
   }
 
   async finishReading() {
-    while (!(await this.control('Practicar este tema').isVisible())) await this.tap(/^Siguiente$/);
+    while (!(await this.getControl('Practicar este tema').isVisible()))
+      await this.tapControl(/^Siguiente$/);
   }
 
   async openChapter(id) {
-    await this.tab('Teoría');
-    await this.tap(course.chapter(id).title);
+    await this.openTab('Teoría');
+    await this.tapControl(course.chapter(id).title);
   }
 }

@@ -36,14 +36,14 @@ export async function createTouchscreen(page) {
 
 /** Starts from Inicio. */
 export async function openPsychoHub(phone) {
-  await phone.tap('Tu camino');
-  await phone.tap('Tests psicométricos');
+  await phone.tapControl('Tu camino');
+  await phone.tapControl('Tests psicométricos');
 }
 
 /** Starts from Inicio. */
 export async function openPsychoTest(phone, test) {
   await openPsychoHub(phone);
-  await phone.tap(PSYCHO_TEST_NAMES[test]);
+  await phone.tapControl(PSYCHO_TEST_NAMES[test]);
 }
 
 /** `pauseAt` rejects a time in the past, so the margin covers a slow round trip. */
@@ -63,29 +63,29 @@ async function runFramesUntil(page, isDone) {
 
 /** Returns within one frame of the start of a pointer or lever trial. */
 export async function skipCountdown(phone) {
-  await phone.sees('Comienza en 3');
+  await phone.expectText('Comienza en 3');
   await phone.page.clock.runFor(10 * FRAME_MS);
   await advanceClock(phone.page, COUNTDOWN_MS - 10 * FRAME_MS);
-  await runFramesUntil(phone.page, () => phone.text(/^Comienza en/).isHidden());
+  await runFramesUntil(phone.page, () => phone.getText(/^Comienza en/).isHidden());
 }
 
 export async function brakeAfterStimulus(phone, reactionMs) {
   const { page } = phone;
   const isStimulusShown = () =>
     page.getByTestId('stimulus').evaluate((element) => element.style.opacity === '1');
-  await phone.sees('Frena con la luz roja');
+  await phone.expectText('Frena con la luz roja');
   await page.clock.fastForward(REACTION_RULES.maxDelayMs);
   await runFramesUntil(page, isStimulusShown);
   await page.clock.runFor(FRAME_MS + reactionMs);
-  await phone.control('Freno').tap();
-  await phone.sees(/^[\d.]+ ms$/);
+  await phone.getControl('Freno').tap();
+  await phone.expectText(/^[\d.]+ ms$/);
   await page.clock.runFor(FEEDBACK_MS);
 }
 
 export async function brakeEarly(phone) {
-  await phone.sees('Frena con la luz roja');
-  await phone.control('Freno').tap();
-  await phone.sees('Te adelantaste');
+  await phone.expectText('Frena con la luz roja');
+  await phone.getControl('Freno').tap();
+  await phone.expectText('Te adelantaste');
   await phone.page.clock.runFor(FEEDBACK_MS);
 }
 
@@ -156,17 +156,17 @@ const PLAYERS = { reaction: playReaction, pointer: playPointer, lever: playLever
  * trial. Call `page.clock.install()` before the page opens.
  */
 export async function startScoredTrial(phone, test) {
-  await phone.sees('Cómo se hace');
+  await phone.expectText('Cómo se hace');
   await pauseClock(phone.page);
-  await phone.tap(/^(Comenzar calentamiento|Intentar de nuevo)/);
+  await phone.tapControl(/^(Comenzar calentamiento|Intentar de nuevo)/);
   await PLAYERS[test](phone, 'warmUp');
-  await phone.tap('Comenzar test');
+  await phone.tapControl('Comenzar test');
 }
 
 /** Waits for the result screen and resumes the clock. */
 export async function waitForResult(phone) {
   await phone.page.clock.resume();
-  await phone.sees(/^Resultado de práctica/);
+  await phone.expectText(/^Resultado de práctica/);
 }
 
 /** Plays a passing attempt at `test`, with the same preconditions as `startScoredTrial`. */
