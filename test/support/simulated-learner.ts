@@ -1,6 +1,6 @@
 import { DAY_MS, localDay } from '@pista-b/core/calendar';
 import { answersFrom, deriveProgress, drawSession } from '@pista-b/core/drill';
-import { nextStep } from '@pista-b/core/path';
+import { getNextStep } from '@pista-b/core/path';
 import { learnerWith, NEW_LEARNER } from '@pista-b/core/records';
 
 /** Applies core's rules to an in-memory `Learner`, with a manual clock. Mutators return `this`. */
@@ -83,7 +83,7 @@ export class SimulatedLearner {
   }
 
   getNextStep(openActivity = null) {
-    return nextStep(this.course, this.state, openActivity, { now: this.now, today: this.today });
+    return getNextStep(this.course, this.state, openActivity, { now: this.now, today: this.today });
   }
 
   #answerQuestion(question, isCorrect) {

@@ -1,4 +1,4 @@
-import { nextStep, type OpenActivity, type Step } from '@pista-b/core/path';
+import { getNextStep, type OpenActivity, type Step } from '@pista-b/core/path';
 import { useNavigation } from '@react-navigation/native';
 import { useCourse } from '../stores/context';
 import type { StudyState } from '../stores/seat';
@@ -16,7 +16,7 @@ function openActivity({ device }: StudyState): OpenActivity | null {
 export function useNextStep() {
   const navigation = useNavigation();
   const { startSession, readTopic } = useDrill();
-  const next = nextStep(useCourse(), useLearner(), useStudy(openActivity), useMoment());
+  const next = getNextStep(useCourse(), useLearner(), useStudy(openActivity), useMoment());
 
   function actionFor(step: Step): [label: string, take: () => void] {
     switch (step.kind) {

@@ -17,6 +17,12 @@ import { daysToExam } from './plan';
 import type { OpenActivity, Step } from './step';
 import { getStepWording, type Wording } from './wording';
 
+/**
+ * Below this size, reading the next topic precedes reinforcement and fills the session. Otherwise a
+ * learner who keeps missing one concept gets a series of one-question sessions.
+ */
+const MIN_REINFORCE_SESSION_SIZE = 5;
+
 /** Nearest first: within so many days of the exam, an ensayo every so many days. */
 const REHEARSALS = [
   { within: 3, every: 1 },
@@ -25,13 +31,13 @@ const REHEARSALS = [
   { within: 30, every: 7 },
 ];
 
-function sessionOn(kind: 'reinforce' | 'practise' | 'review', concepts: CourseConcept[]) {
+function getSessionStep(kind: 'reinforce' | 'practise' | 'review', concepts: CourseConcept[]) {
   const byTopic = groupedBy(concepts, (concept) => concept.topic);
   const [topic] = sortedBy([...byTopic], ([, own]) => -own.length)[0] ?? [];
   return topic && { kind, focus: { count: concepts.length, topic, otherTopics: byTopic.size - 1 } };
 }
 
-function rehearsal(learner: Learner, today: Day): Step | undefined {
+function getRehearsalStep(learner: Learner, today: Day): Step | undefined {
   // The one free ensayo is worth more after the free chapter, and none helps before any study.
   if (!learner.premium || learner.concepts.size === 0) return undefined;
   const daysLeft = daysToExam(learner, today);
@@ -42,7 +48,7 @@ function rehearsal(learner: Learner, today: Day): Step | undefined {
   return { kind: 'rehearse', daysLeft };
 }
 
-function study(course: Course, learner: Learner, now: number): Step | undefined {
+function getStudyStep(course: Course, learner: Learner, now: number): Step | undefined {
   const drawn = drawSession(course, learner, { kind: 'course' }, now).map(({ concept }) => concept);
   const { practice, fresh } = tiersOf(drawn, learner, now);
   const topics = unlockedChapters(course, learner).flatMap((chapter) => chapter.topics);
@@ -53,12 +59,12 @@ function study(course: Course, learner: Learner, now: number): Step | undefined 
     }
   }
   return (
-    sessionOn('practise', [...practice, ...fresh]) ??
-    sessionOn('review', tiersOf(unlockedConcepts(course, learner), learner, now).fading)
+    getSessionStep('practise', [...practice, ...fresh]) ??
+    getSessionStep('review', tiersOf(unlockedConcepts(course, learner), learner, now).fading)
   );
 }
 
-function practice(course: Course, learner: Learner): Step | undefined {
+function getPracticeStep(course: Course, learner: Learner): Step | undefined {
   const passed = passedRouteIds(learner.routeRuns);
   const route = course.routes.find(({ id }) => !passed.has(id));
   if (route && !needsPremium(learner, { kind: 'route', routeId: route.id })) {
@@ -72,7 +78,7 @@ function practice(course: Course, learner: Learner): Step | undefined {
   return { kind: 'practicalExam' };
 }
 
-function exams(course: Course, learner: Learner): Step {
+function getExamStep(course: Course, learner: Learner): Step {
   if (passedExams(learner, 'final').length > 0) return { kind: 'certificate' };
   const toPass = MOCKS_TO_PASS - passedExams(learner, 'mock').length;
   if (toPass > 0 && !needsPremium(learner, { kind: 'mockExam' }))
@@ -80,24 +86,34 @@ function exams(course: Course, learner: Learner): Step {
   return { kind: finalExamGate(course, learner).every(isMet) ? 'finalExam' : 'freeWorkDone' };
 }
 
-function reinforcement(course: Course, learner: Learner): Step | undefined {
+function getReinforceStep(course: Course, learner: Learner): Step | undefined {
   const isWeak = (concept: CourseConcept) => stateOf(learner, concept) === 'reinforce';
-  return sessionOn('reinforce', unlockedConcepts(course, learner).filter(isWeak));
+  return getSessionStep('reinforce', unlockedConcepts(course, learner).filter(isWeak));
 }
 
-/** The one thing to do now, and why. It is never locked while unlocked work remains. */
-export function nextStep(
+function selectStep(course: Course, learner: Learner, { now, today }: Moment): Step {
+  const studyStep = getStudyStep(course, learner, now);
+  const sessionSize = drawSession(course, learner, { kind: 'studied' }, now).length;
+  const shouldReadFirst = studyStep?.kind === 'read' && sessionSize < MIN_REINFORCE_SESSION_SIZE;
+  const reinforceStep = shouldReadFirst ? undefined : getReinforceStep(course, learner);
+  return (
+    reinforceStep ??
+    getRehearsalStep(learner, today) ??
+    studyStep ??
+    getPracticeStep(course, learner) ??
+    getExamStep(course, learner)
+  );
+}
+
+/** Returns the recommended step and its wording. It is never locked while unlocked work remains. */
+export function getNextStep(
   course: Course,
   learner: Learner,
-  open: OpenActivity | null,
-  { now, today }: Moment,
+  openActivity: OpenActivity | null,
+  moment: Moment,
 ): Step & Wording {
-  const step: Step = open
-    ? { kind: 'resume', activity: open }
-    : (reinforcement(course, learner) ??
-      rehearsal(learner, today) ??
-      study(course, learner, now) ??
-      practice(course, learner) ??
-      exams(course, learner));
+  const step: Step = openActivity
+    ? { kind: 'resume', activity: openActivity }
+    : selectStep(course, learner, moment);
   return { ...step, ...getStepWording(step) };
 }

@@ -13,8 +13,21 @@ test.each([
   [['1.2.1.1', '1.2.2.1'], '2 conceptos por reforzar en Tema 1.2'],
   [['1.1.1.1', '1.2.1.1', '1.2.2.1'], '3 conceptos por reforzar en Tema 1.2 y 1 tema más'],
 ])('mistakes on %j give the reason "%s"', (questionIds, expectedReason) => {
-  const learner = new SimulatedLearner(course).answerIncorrectly(...questionIds);
+  const learner = new SimulatedLearner(course).readTopics('1.2').answerIncorrectly(...questionIds);
   expect(learner.getNextStep().reason).toBe(expectedReason);
+});
+
+test('reading precedes a reinforcement session that would have under five questions', () => {
+  const learner = new SimulatedLearner(course).masterTopics('1.1').answerIncorrectly('1.1.1.1');
+  expect(learner.getNextStep().title).toBe('Lee «Tema 1.2»');
+  expect(learner.readTopics('1.2').getNextStep().kind).toBe('reinforce');
+});
+
+test('a short reinforcement session is recommended when no reading remains', () => {
+  const learner = new SimulatedLearner(course, { premium: false })
+    .masterTopics('1.1', '1.2', '1.3')
+    .answerIncorrectly('1.1.1.1');
+  expect(learner.getNextStep().kind).toBe('reinforce');
 });
 
 test('every topic of the next session is read before the session', () => {
