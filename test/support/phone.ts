@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { createNamePattern } from './control-name';
 import { bundle, course } from './course';
 
+const ICON_GLYPH = /\p{Private_Use}/u;
+
 /** A page object that drives the app through accessible roles and visible text. */
 export class Phone {
   constructor(page, url) {
@@ -80,7 +82,8 @@ export class Phone {
   async getQuestion() {
     const text = await this.filterVisible(this.page.getByTestId('question')).textContent();
     const optionLabels = await this.page.getByRole('radio').allTextContents();
-    const isShown = (option) => optionLabels.some((label) => label.slice(1) === option);
+    const isShown = (option) =>
+      optionLabels.some((label) => label.replace(ICON_GLYPH, '') === option);
     return course.question(
       bundle.questions.find((q) => q.text === text && q.options.every(isShown)).id,
     );

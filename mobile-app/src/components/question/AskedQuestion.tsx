@@ -28,6 +28,7 @@ export function AskedQuestion({ children, ...questionProps }: Props) {
 
   useLayoutEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
+    scrollView.current?.flashScrollIndicators();
   }, [question]);
 
   const scrollToCard = ({ nativeEvent }: LayoutChangeEvent) =>

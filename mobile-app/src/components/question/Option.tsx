@@ -9,7 +9,7 @@ export type OptionMark = 'none' | 'picked' | 'right' | 'missed' | 'wrong';
 const createToneStyles = (tone: Tone) =>
   StyleSheet.create({
     option: { borderColor: tones[tone].strong, backgroundColor: tones[tone].soft },
-    bullet: { backgroundColor: tones[tone].strong },
+    bullet: { borderColor: tones[tone].strong, backgroundColor: tones[tone].strong },
   });
 
 const CORRECT = { styles: createToneStyles('success'), icon: 'checkmark-outline' } as const;
@@ -25,13 +25,13 @@ const APPEARANCES = {
 
 interface Props {
   index: number;
-  letter: string;
   text: string;
   mark: OptionMark;
   onChoose?: (index: number) => void;
 }
 
-export const Option = memo(function Option({ index, letter, text, mark, onChoose }: Props) {
+/** Options have no letters, because pictures use letters to label cars and paths. */
+export const Option = memo(function Option({ index, text, mark, onChoose }: Props) {
   const appearance = APPEARANCES[mark];
   return (
     <Touchable
@@ -43,17 +43,8 @@ export const Option = memo(function Option({ index, letter, text, mark, onChoose
       style={[styles.option, appearance?.styles.option]}
     >
       <View style={[styles.bullet, appearance?.styles.bullet]}>
-        {appearance?.icon ? (
-          <Icon name={appearance.icon} size={18} tone="inverse" />
-        ) : (
-          <Text
-            variant="label"
-            tone={appearance ? 'inverse' : 'neutral'}
-            maxFontSizeMultiplier={1.3}
-          >
-            {letter}
-          </Text>
-        )}
+        {appearance?.icon && <Icon name={appearance.icon} size={18} tone="inverse" />}
+        {mark === 'picked' && <View style={styles.dot} />}
       </View>
       <Text fill>{text}</Text>
     </Touchable>
@@ -74,11 +65,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   bullet: {
-    width: 28,
-    height: 28,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.lineStrong,
     borderRadius: radius.pill,
-    backgroundColor: colors.sunken,
   },
+  dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.onPrimary },
 });

@@ -1,12 +1,15 @@
 import type { CourseQuestion } from '@pista-b/core/course';
 import { optionOrder } from '@pista-b/core/drill';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ZoomablePicture } from '../course/ZoomablePicture';
 import { Column, Text } from '../ui';
 import { Option, type OptionMark } from './Option';
 
 const SCENE_HEIGHT = 220;
 const SIGN_HEIGHT = 140;
+/** In a shorter window, pictures shrink in proportion so that the options stay visible. */
+const FULL_SIZE_WINDOW_HEIGHT = 940;
 
 interface Props {
   question: CourseQuestion;
@@ -20,13 +23,14 @@ interface Props {
 
 const Prompt = memo(function Prompt({ question }: Pick<Props, 'question'>) {
   const { imageRef, imageAlt, text } = question;
+  const scale = Math.min(1, useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT);
   return (
     <>
       {imageRef !== undefined && (
         <ZoomablePicture
           imageRef={imageRef}
           alt={imageAlt}
-          maxHeight={imageRef.startsWith('sign-') ? SIGN_HEIGHT : SCENE_HEIGHT}
+          maxHeight={scale * (imageRef.startsWith('sign-') ? SIGN_HEIGHT : SCENE_HEIGHT)}
         />
       )}
       <Text variant="heading" role="heading" testID="question">
@@ -37,7 +41,7 @@ const Prompt = memo(function Prompt({ question }: Pick<Props, 'question'>) {
 });
 
 export function QuestionView({ question, contextId, chosenIndex, revealed, onChoose }: Props) {
-  function markOf(index: number): OptionMark {
+  function getMark(index: number): OptionMark {
     const chosen = index === chosenIndex;
     if (!revealed) return chosen ? 'picked' : 'none';
     if (index === question.correctIndex) return chosen ? 'right' : 'missed';
@@ -52,9 +56,8 @@ export function QuestionView({ question, contextId, chosenIndex, revealed, onCho
           <Option
             key={position}
             index={index}
-            letter={'ABCD'.charAt(position)}
             text={question.options[index] ?? ''}
-            mark={markOf(index)}
+            mark={getMark(index)}
             onChoose={onChoose}
           />
         ))}
