@@ -1,7 +1,9 @@
 import type { CourseTopic } from '@pista-b/core/course';
-import { countStates } from '@pista-b/core/drill';
-import { AppBar, Button, Headline, Screen } from '../../components/ui';
-import { useLearner } from '../../stores/study';
+import { countStates, drawSession, hasRead } from '@pista-b/core/drill';
+import { counted } from '@pista-b/core/text';
+import { AppBar, Button, Headline, Screen, Text } from '../../components/ui';
+import { useCourse } from '../../stores/context';
+import { useLearner, useMoment } from '../../stores/study';
 
 interface Props {
   topic: CourseTopic;
@@ -11,7 +13,13 @@ interface Props {
 }
 
 export function TopicEnd({ topic, onPractise, onReadOn }: Props) {
-  const { mastered } = countStates(useLearner(), topic.concepts);
+  const learner = useLearner();
+  const { now } = useMoment();
+  const questions = drawSession(useCourse(), learner, { kind: 'topic', topicId: topic.id }, now);
+  const unreadCount = questions.filter(
+    ({ concept }) => concept.topic !== topic && !hasRead(learner, concept.topic),
+  ).length;
+  const { mastered } = countStates(learner, topic.concepts);
   const total = topic.concepts.length;
   const message =
     mastered > 0
@@ -33,7 +41,13 @@ export function TopicEnd({ topic, onPractise, onReadOn }: Props) {
         tone="success"
         title={`Leíste «${topic.title}»`}
         message={message}
-      />
+      >
+        {unreadCount > 0 && (
+          <Text variant="small" tone="neutral" centred>
+            {`La sesión se completa con ${counted(unreadCount, 'pregunta')} de materia que aún no lees.`}
+          </Text>
+        )}
+      </Headline>
     </Screen>
   );
 }
