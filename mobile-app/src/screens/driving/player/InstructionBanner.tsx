@@ -3,10 +3,10 @@ import type { Instruction, Route } from '@pista-b/core/driving';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { IconButton, IconTile, Row, Text, type IconName } from '../../../components/ui';
+import { Icon, IconButton, Row, Text, type IconName } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { DrivingSession } from '../../../stores/driving-session-store';
-import { spacing } from '../../../theme';
+import { colors, radius, spacing } from '../../../theme';
 import { SignPicture, SpeedLimitSign, TrafficLightHead } from '../scene/Signals';
 
 /** Larger text would leave too little of the road in view. */
@@ -16,12 +16,13 @@ const BANNER_HEIGHT = 68;
 const SYMBOL_SIZE = 40;
 const COUNTDOWN = { step: 10, range: 200 };
 
-const ICONS: Record<Instruction['kind'], IconName> = {
-  straight: 'arrow-up-outline',
-  left: 'arrow-back-outline',
-  right: 'arrow-forward-outline',
-  slow: 'speedometer-outline',
-  finish: 'flag-outline',
+/** The arrows are diagonal because a horizontal one in this corner looks like a Back button. */
+const ICONS: Record<Instruction['kind'], { name: IconName; rotate: string }> = {
+  straight: { name: 'arrow-up-outline', rotate: '0deg' },
+  left: { name: 'arrow-up-outline', rotate: '-45deg' },
+  right: { name: 'arrow-up-outline', rotate: '45deg' },
+  slow: { name: 'speedometer-outline', rotate: '0deg' },
+  finish: { name: 'flag-outline', rotate: '0deg' },
 };
 
 interface Props {
@@ -38,7 +39,12 @@ function InstructionSymbol({ route, session, instruction }: Props & { instructio
     return <TrafficLightHead session={session} lightIndex={lightIndex} height={SYMBOL_SIZE} />;
   const limit = route.rules.speedLimits.find(({ distance }) => distance === target);
   if (limit && kind === 'slow') return <SpeedLimitSign kmh={limit.kmh} size={SYMBOL_SIZE} />;
-  return <IconTile name={ICONS[kind]} size={SYMBOL_SIZE} />;
+  const { name, rotate } = ICONS[kind];
+  return (
+    <View style={[styles.icon, { transform: [{ rotate }] }]}>
+      <Icon name={name} size={24} tone="inverse" />
+    </View>
+  );
 }
 
 function Countdown({ session, target }: { session: DrivingSession; target: number }) {
@@ -85,4 +91,5 @@ export function InstructionBanner({ route, session }: Props) {
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.sm },
   symbol: { minWidth: 48, alignItems: 'center' },
+  icon: { padding: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.primary },
 });
