@@ -1,18 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState, Platform } from 'react-native';
+import { useBackSwipeLock } from '../../hooks/useBackSwipeLock';
 
 /** While `isRunning`, calls `onInterrupt` on a back action or when the app loses the foreground. */
 export function useTrialInterruption(isRunning: boolean, onInterrupt: () => void) {
-  const navigation = useNavigation();
   const handleInterrupt = useEffectEvent(onInterrupt);
   usePreventRemove(isRunning, onInterrupt);
-
-  // The iOS back swipe would capture a thumb that starts near the left edge.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: !isRunning && Platform.OS === 'ios' }),
-    [navigation, isRunning],
-  );
+  useBackSwipeLock(isRunning);
 
   useEffect(() => {
     if (!isRunning) return;

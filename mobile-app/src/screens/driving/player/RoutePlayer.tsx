@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { AppBar, ConfirmDialog, FixedScreen } from '../../../components/ui';
+import { useBackSwipeLock } from '../../../hooks/useBackSwipeLock';
 import { useDrivingKeys } from '../../../hooks/useDrivingKeys';
 import { useDrivingLoop } from '../../../hooks/useDrivingLoop';
 import { found } from '../../../navigation/found';
@@ -40,6 +41,7 @@ export function RoutePlayer({ route, checkpointRunId, leaveMessage, ...listeners
   const { pauseDrive, resumeDrive } = session.getState();
   const hasOverlay = phase === 'paused' || phase === 'checkpoint';
 
+  useBackSwipeLock(phase === 'running');
   useDrivingLoop(session);
   useDrivingKeys(session);
   useDriveEvents(session, listeners);
