@@ -30,7 +30,7 @@ function pathAcross(arm: Arm, move: Move, colour: string) {
   return arrow([start, at(18, 22)], { colour });
 }
 
-/** A named car reaching `crossroads` or `tJunction` by one arm, with the path and indicator of its move. */
+/** A named car reaching `crossroads` by one arm, with the path and indicator of its move. */
 export function arriving(driver: Driver, arm: Arm, move?: Move) {
   const colour = colourOf[driver];
   const [x, y] = FROM[arm](18, 73);

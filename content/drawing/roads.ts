@@ -102,11 +102,6 @@ export const crossroads = ({ setting, line = 'dashed' }: TwoLaneRoad = {}) =>
   streets([...NORTH_CORNERS, ...SOUTH_CORNERS], setting) +
   roadLine(`M160 54V0M160 146V${TALL}M114 100H0M206 100H${WIDTH}`, line);
 
-/** A horizontal road that another joins from the south; lanes as in `crossroads`. */
-export const tJunction = ({ setting, line = 'dashed' }: TwoLaneRoad = {}) =>
-  streets([{ bottom: 64 }, ...SOUTH_CORNERS], setting) +
-  roadLine(`M-3 100H${WIDTH}M160 146V${TALL}`, line);
-
 /** A two-lane road whose centre follows the SVG path `d`, with the ground around it. */
 export function roadAlong(d: string, { setting = 'rural', line = 'solid' }: TwoLaneRoad = {}) {
   const { edge, verge, ground } = SETTINGS[setting];

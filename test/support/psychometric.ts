@@ -47,7 +47,7 @@ export async function openPsychoTest(phone, test) {
 }
 
 /** `pauseAt` rejects a time in the past, so the margin covers a slow round trip. */
-export async function pauseClock(page) {
+async function pauseClock(page) {
   await page.clock.pauseAt((await page.evaluate('Date.now()')) + 10_000);
 }
 
@@ -102,7 +102,7 @@ async function findExposedHole(page) {
 }
 
 /** Holds a finger in every hole for 200 ms. */
-export async function playPointer(phone, mode) {
+async function playPointer(phone, mode) {
   const { page } = phone;
   const touchscreen = await createTouchscreen(page);
   const holeCount = Math.round(POINTER_RULES.durationMs[mode] / CROSSING_MS);
@@ -144,7 +144,7 @@ export async function followLeverTrack(page, mode) {
   }
 }
 
-export async function playLever(phone, mode) {
+async function playLever(phone, mode) {
   await skipCountdown(phone);
   await followLeverTrack(phone.page, mode);
 }

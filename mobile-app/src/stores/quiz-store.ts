@@ -14,7 +14,7 @@ import type { Entry } from '../services/storage/journal';
 import { seatStore } from './context';
 import { momentOf } from './study';
 
-export interface Verdict {
+interface Verdict {
   chosenIndex: number;
   from: ConceptState;
   to: ConceptState;

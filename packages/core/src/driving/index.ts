@@ -1,5 +1,5 @@
 export { ACTOR_SIZES, getParallelTraffic, getPriorityLine, isPresent } from './actors';
-export { CAR_SIZE, getCarPose, getFrontDistance } from './car';
+export { getCarPose, getFrontDistance } from './car';
 export * from './controls';
 export { hasStoppedAt } from './counters';
 export * from './geometry';
