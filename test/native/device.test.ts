@@ -1,3 +1,5 @@
+import { phoneGoogle } from '@pista-b/mobile-app/src/services/device/phone-google';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
@@ -10,6 +12,14 @@ import { expectText, launchApp, tapControl } from './app-driver';
 
 jest.mock('expo-print');
 jest.mock('expo-sharing');
+jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signOut: jest.fn(),
+    signIn: jest.fn(),
+  },
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -45,6 +55,33 @@ if (Platform.OS === 'android') {
     await expectText('¿Salir de la ruta?');
   });
 }
+
+describe('Google sign-in', () => {
+  async function signInWithGoogle(response) {
+    GoogleSignin.signIn.mockResolvedValue(response);
+    await launchApp(undefined, { google: phoneGoogle({ webClientId: 'web-client' }) });
+    await tapControl('Ya tengo cuenta');
+    await tapControl('Continuar con Google');
+  }
+
+  test('opens the account of the ID token', async () => {
+    await signInWithGoogle({ type: 'success', data: { idToken: 'dev-google:ana@pistab.test' } });
+    await tapControl('Ajustes');
+    await expectText('ana@pistab.test');
+  });
+
+  test('shows no error when it is cancelled', async () => {
+    await signInWithGoogle({ type: 'cancelled', data: null });
+    await screen.findByRole('button', { name: 'Continuar con Google', disabled: false });
+    expect(screen.queryByText('No pudimos entrar con Google')).toBeNull();
+  });
+});
+
+test('the Paywall says that buying is unavailable when there is no billing', async () => {
+  await launchApp({});
+  await tapControl('Tutor con IA');
+  await expectText('La compra no está disponible en esta versión.');
+});
 
 describe('enabling the reminder', () => {
   async function enableReminder() {

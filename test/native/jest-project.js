@@ -7,11 +7,12 @@ module.exports = function createNativeProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform[SOURCE_FILES];
   const configFile = require.resolve('@pista-b/mobile-app/babel.config');
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [join(__dirname, '*.test.{ts,tsx}')],
-    transform: { [SOURCE_FILES]: [transformer, { ...babelOptions, configFile }] },
+    transform: { [SOURCE_FILES]: [transformer, { ...babelOptions, configFile, plugins }] },
     // marked ships only as an ES module.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(marked|'),
