@@ -28,7 +28,7 @@ const MISSING_IN_HERMES = [
 const AS_ARGUMENTS = 'Core takes the time and its randomness as arguments.';
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'test-results', '**/*.tmp.ts']),
+  globalIgnores(['**/dist', '**/.expo', 'test-results']),
   js.configs.recommended,
   { files: ['**/*.js'], languageOptions: { sourceType: 'commonjs', globals: globals.node } },
   { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
