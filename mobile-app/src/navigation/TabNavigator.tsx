@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { Icon, Text, type IconName } from '../components/ui';
@@ -17,7 +18,7 @@ import type { TabParams } from './types';
 const BAR_HEIGHT = 60;
 
 // The default on phones. In a browser, it removes inactive tabs from the keyboard's focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
