@@ -1,4 +1,5 @@
 import { course, expect, History, test } from '../support/fixtures';
+import { getServerRecords } from '../support/server-records';
 
 const createMasteredHistory = () => new History(course).master(course.chapter(1).topics).records;
 
@@ -55,10 +56,8 @@ test('acceptance 12: a session completed offline reaches the server on reconnect
 }) => {
   const account = await stack.newAccount();
   async function getServerQuestionIds() {
-    const { data } = await account.api.sync({ cursor: null, changes: [] });
-    return data.records
-      .filter(({ kind }) => kind === 'answer')
-      .map((answer) => answer.data.questionId);
+    const answers = await getServerRecords(account, 'answer');
+    return answers.map(({ questionId }) => questionId);
   }
   await phone.signIn(account);
   await phone.setOffline(true);

@@ -10,6 +10,7 @@ import {
 } from '../support/driver';
 import { createDriver, DECISION_MS } from '../support/driver-policy';
 import { expect, test } from '../support/fixtures';
+import { getServerRecords } from '../support/server-records';
 
 const holdControls = (seconds, ...controls) => Array((seconds * 1000) / DECISION_MS).fill(controls);
 
@@ -19,11 +20,6 @@ const leaveRoad = () => ['accelerate', 'steerRight'];
 const getLiveScore = (phone) => phone.page.getByTestId('live-score');
 const getFinalScore = (phone) => phone.page.getByTestId('final-score');
 const getSpeed = (phone) => phone.page.getByTestId('speed');
-
-async function getServerRecords(account, kind) {
-  const { data } = await account.api.sync({ cursor: null, changes: [] });
-  return data.records.filter((record) => record.kind === kind).map((record) => record.data);
-}
 
 test.describe('route 1', () => {
   let account;

@@ -7,16 +7,12 @@ import {
   waitForQuestion,
 } from '../support/exam';
 import { course, expect, History, test } from '../support/fixtures';
+import { getServerRecords } from '../support/server-records';
 
 async function signInNewAccount(phone, stack, profile) {
   const account = await stack.newAccount(profile);
   await phone.signIn(account);
   return account;
-}
-
-async function getServerRecords(account, kind) {
-  const { data } = await account.api.sync({ cursor: null, changes: [] });
-  return data.records.filter((record) => record.kind === kind);
 }
 
 /** The Exámenes tab shows the committed exam, so this also waits for the answers to be stored. */

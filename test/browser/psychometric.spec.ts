@@ -16,6 +16,7 @@ import {
   startScoredTrial,
   waitForResult,
 } from '../support/psychometric';
+import { getServerRecords } from '../support/server-records';
 
 const createReactionRecord = (meanMs, index = 0) => ({
   kind: 'psychoAttempt',
@@ -36,11 +37,6 @@ async function signIn({ stack, phone }, profile) {
   await phone.page.clock.install();
   await phone.signIn(account);
   return account;
-}
-
-async function fetchServerAttempts(account) {
-  const { data } = await account.api.sync({ cursor: null, changes: [] });
-  return data.records.filter(({ kind }) => kind === 'psychoAttempt').map((record) => record.data);
 }
 
 const getIndicator = (phone, measure) => phone.page.getByTestId(`indicator-${measure}`);
@@ -199,13 +195,13 @@ test('a result stored offline survives a restart and then syncs', async ({ stack
   await passPsychoTest(phone, 'reaction');
   await phone.launchApp();
   await phone.expectText(/^Sin conexión · \d+ cambios? por enviar/);
-  expect(await fetchServerAttempts(account)).toEqual([]);
+  expect(await getServerRecords(account, 'psychoAttempt')).toEqual([]);
 
   await phone.page.unroute('**/api/**');
   await setVisibility(phone.page, 'visible');
   await phone.waitForSync();
 
-  expect(await fetchServerAttempts(account)).toMatchObject([
+  expect(await getServerRecords(account, 'psychoAttempt')).toMatchObject([
     { test: 'reaction', hits: 10, errors: 0, accuracy: 1 },
   ]);
 });
