@@ -41,7 +41,7 @@ export function Feedback({ question, chosenIndex, children }: Props) {
         <Text>{explanation}</Text>
       </Column>
       {children}
-      <PageLink concept={question.concept} page={question.reviewPage} />
+      <PageLink concept={question.concept} question={question} />
     </Card>
   );
 }

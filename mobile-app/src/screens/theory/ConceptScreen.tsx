@@ -26,7 +26,7 @@ export function ConceptScreen({ route }: ScreenProps<'Concept'>) {
       </Column>
       <Card>
         <Text variant="reading">{concept.rule}</Text>
-        <PageLink concept={concept} page={concept.questions[0]?.reviewPage ?? concept.topic.page} />
+        <PageLink concept={concept} />
       </Card>
       <Section title={state === 'mastered' ? 'Cómo lo dominaste' : 'Para dominarlo'}>
         <MasteryChecklist concept={concept} />

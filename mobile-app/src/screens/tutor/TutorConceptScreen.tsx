@@ -45,7 +45,7 @@ export function TutorConceptScreen({ route }: ScreenProps<'TutorConcept'>) {
         ) : (
           <Text variant="reading">{concept.rule}</Text>
         )}
-        <PageLink concept={concept} page={concept.questions[0]?.reviewPage ?? concept.topic.page} />
+        <PageLink concept={concept} />
         {olderNotes.map((note) => (
           <TutorNoteCard key={note.id} note={note} />
         ))}
